@@ -1,0 +1,64 @@
+"""Composition root: connects the API, the socket server, the workers and the scheduled jobs."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import timedelta
+
+import socketio
+from fastapi import FastAPI
+
+from app.api import create_api
+from app.core.background import repeat_forever, run_in_background
+from app.core.database import Database
+from app.core.realtime import create_socket_server
+from app.core.response_cache import ResponseCache
+from app.core.scheduler import ScheduledJob, run_scheduler
+from app.core.settings import Settings
+from app.market.history import downsample_history
+from app.market.realtime import (
+    RATE_BROADCAST_INTERVAL_SECONDS,
+    RATES_ROOM,
+    RateBroadcaster,
+    RatesChanged,
+)
+from app.shops.realtime import QUOTE_BROADCAST_INTERVAL_SECONDS, QuoteBroadcaster
+
+SCHEDULED_JOBS = (ScheduledJob(downsample_history, timedelta(minutes=15)),)
+
+
+def create_app(settings: Settings) -> FastAPI:
+    database = Database(settings.database_url)
+    response_cache = ResponseCache(database)
+    socket_server = create_socket_server(settings.redis_url)
+    rate_broadcaster = RateBroadcaster(socket_server)
+    quote_broadcaster = QuoteBroadcaster(socket_server, response_cache)
+
+    async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
+        await socket_server.enter_room(socket_id, RATES_ROOM)
+
+    socket_server.on("connect", handle_connect)
+    socket_server.on("room:join", quote_broadcaster.join_room)
+    socket_server.on("room:leave", quote_broadcaster.leave_room)
+    database.event_bus.add_handler(RatesChanged, rate_broadcaster.enqueue_rates)
+
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        with run_scheduler(database, SCHEDULED_JOBS):
+            async with run_in_background(
+                repeat_forever(
+                    rate_broadcaster.broadcast_next_batch, RATE_BROADCAST_INTERVAL_SECONDS
+                ),
+                repeat_forever(
+                    quote_broadcaster.broadcast_changed_rooms, QUOTE_BROADCAST_INTERVAL_SECONDS
+                ),
+            ):
+                yield
+        await socket_server.shutdown()
+        await database.engine.dispose()
+
+    app = create_api(lifespan)
+    app.mount("/socket.io", socketio.ASGIApp(socket_server))
+    app.state.settings = settings
+    app.state.database = database
+    app.state.response_cache = response_cache
+    return app

@@ -1,0 +1,62 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import StringConstraints, computed_field
+
+from app.core.schemas import ApiModel, JsonDecimal
+from app.market.models import InstrumentKind, InstrumentUnit
+from app.market.prices import calculate_change_pct, round_decimal
+
+# An instrument code or a bank code, in either letter case.
+CatalogueCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z0-9_]{1,32}$")]
+
+
+class Instrument(ApiModel):
+    code: str
+    kind: InstrumentKind
+    unit: InstrumentUnit
+    name_tr: str
+    name_en: str
+    order: int
+    weight_grams: float | None
+    karat: int | None
+
+
+class MarketRate(ApiModel):
+    instrument_code: str
+    buy: JsonDecimal
+    sell: JsonDecimal
+    prev_close: JsonDecimal
+    updated_at: datetime
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def change_pct(self) -> float:
+        return float(round_decimal(calculate_change_pct(self.sell, self.prev_close), 2))
+
+
+class HistoryRange(StrEnum):
+    FOUR_HOURS = "4H"
+    DAY = "1D"
+    WEEK = "1W"
+    MONTH = "1M"
+    QUARTER = "3M"
+    YEAR = "1Y"
+
+
+class RatePoint(ApiModel):
+    instrument_code: str
+    ts: datetime
+    mid: JsonDecimal
+
+
+class BankRate(ApiModel):
+    """`buy`, `sell` and `updatedAt` are null where the bank has no rate for the instrument."""
+
+    bank_code: str
+    bank_name: str
+    instrument_code: str
+    buy: JsonDecimal | None
+    sell: JsonDecimal | None
+    updated_at: datetime | None

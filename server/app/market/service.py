@@ -1,0 +1,66 @@
+"""Reads of the catalogue and the current market and bank rates."""
+
+from sqlmodel import and_, col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.core.errors import NotFoundError
+from app.core.localization import LocalizedText
+from app.market.models import BankRateRecord, BankRecord, InstrumentRecord, MarketRateRecord
+from app.market.schemas import BankRate, Instrument, MarketRate
+
+
+class InstrumentNotFoundError(NotFoundError):
+    code = "instrument_not_found"
+    message = LocalizedText(
+        tr="Bu döviz veya altın türü bulunamadı.", en="That currency or gold type is not listed."
+    )
+
+
+async def get_instrument(session: AsyncSession, instrument_code: str) -> InstrumentRecord:
+    instrument = await session.get(InstrumentRecord, instrument_code)
+    if instrument is None:
+        raise InstrumentNotFoundError
+    return instrument
+
+
+async def list_instruments(session: AsyncSession) -> list[Instrument]:
+    records = await session.exec(select(InstrumentRecord).order_by(col(InstrumentRecord.order)))
+    return [Instrument.model_validate(record) for record in records]
+
+
+async def list_rates(session: AsyncSession) -> list[MarketRate]:
+    records = await session.exec(
+        select(MarketRateRecord).join(InstrumentRecord).order_by(col(InstrumentRecord.order))
+    )
+    return [MarketRate.model_validate(record) for record in records]
+
+
+async def list_bank_rates(session: AsyncSession, instrument_code: str) -> list[BankRate]:
+    instrument = await get_instrument(session, instrument_code)
+    rows = await session.exec(
+        select(
+            BankRecord,
+            col(BankRateRecord.buy),
+            col(BankRateRecord.sell),
+            col(BankRateRecord.updated_at),
+        )
+        .outerjoin(
+            BankRateRecord,
+            and_(
+                BankRateRecord.bank_code == BankRecord.code,
+                BankRateRecord.instrument_code == instrument.code,
+            ),
+        )
+        .order_by(col(BankRecord.order))
+    )
+    return [
+        BankRate(
+            bank_code=bank.code,
+            bank_name=bank.name,
+            instrument_code=instrument.code,
+            buy=buy,
+            sell=sell,
+            updated_at=updated_at,
+        )
+        for bank, buy, sell, updated_at in rows
+    ]

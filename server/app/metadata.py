@@ -1,0 +1,14 @@
+"""The metadata of every table, for Alembic."""
+
+from importlib import import_module
+from pathlib import Path
+
+from sqlalchemy import MetaData
+from sqlmodel import SQLModel
+
+
+def load_metadata() -> MetaData:
+    """Import each domain package's `models.py`, which registers its tables."""
+    for models_path in sorted(Path(__file__).parent.glob("*/models.py")):
+        import_module(f"app.{models_path.parent.name}.models")
+    return SQLModel.metadata

@@ -1,0 +1,10 @@
+"""Local defaults for the settings that production requires."""
+
+from pydantic import SecretStr
+
+from app.core.settings import DatabaseUrl, Settings, StrongSecret
+
+
+class DevSettings(Settings):
+    database_url: DatabaseUrl = "postgresql://postgres:postgres@localhost:5432/rayic_dev"
+    feed_key: StrongSecret = SecretStr("dev-feed-key-0123456789-abcdefghijklmnop")

@@ -1,0 +1,112 @@
+import asyncio
+import socket
+from uuid import uuid4
+
+import httpx
+import pytest
+import time_machine
+import uvicorn
+
+from app.core.settings import load_settings
+from app.factory import create_app
+from dev.database import delete_all_data, drop_database, prepare_database, replace_database_name
+from dev.settings import DevSettings
+from tests.support.clock import NOW
+from tests.support.sockets import SocketClient
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    url = replace_database_name(
+        load_settings(DevSettings).database_url, f"rayic_test_{uuid4().hex}"
+    )
+    await prepare_database(url)
+    yield url
+    await drop_database(url)
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Freezes the wall clock at NOW. Advance it with `clock.shift(timedelta(...))`."""
+    with time_machine.travel(NOW, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def settings(database_url):
+    return DevSettings(database_url=database_url, redis_url=None)
+
+
+@pytest.fixture
+async def app(settings, monkeypatch):
+    monkeypatch.setattr("app.core.response_cache.CACHE_TTL_SECONDS", 0)
+    app = create_app(settings)
+    async with app.state.database.begin_transaction() as session:
+        await delete_all_data(session)
+    yield app
+    await app.state.database.engine.dispose()
+
+
+@pytest.fixture
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture
+async def client(app):
+    async with httpx.AsyncClient(
+        transport=httpx.ASGITransport(app),
+        base_url="https://testserver",
+        headers={"Accept-Language": "en"},
+    ) as client:
+        yield client
+
+
+@pytest.fixture
+def store_records(database):
+    async def merge_records(*records):
+        async with database.begin_transaction() as session:
+            for record in records:
+                await session.merge(record)
+                await session.flush()
+
+    return merge_records
+
+
+@pytest.fixture
+def feed_headers(settings):
+    return {"Authorization": f"Bearer {settings.feed_key.get_secret_value()}"}
+
+
+@pytest.fixture
+def ingest_rates(client, feed_headers):
+    async def post_rows(*rows, path="rates", **params):
+        response = await client.post(
+            f"/v1/ingest/{path}", json=rows, params=params, headers=feed_headers
+        )
+        return response.raise_for_status().json()
+
+    return post_rows
+
+
+@pytest.fixture
+async def connect_socket(app, monkeypatch):
+    """Serves `app` with its workers on a loopback port and connects Socket.IO clients to it."""
+    monkeypatch.setattr("app.factory.RATE_BROADCAST_INTERVAL_SECONDS", 0)
+    monkeypatch.setattr("app.factory.QUOTE_BROADCAST_INTERVAL_SECONDS", 0.02)
+    listener = socket.create_server(("127.0.0.1", 0))
+    server = uvicorn.Server(uvicorn.Config(app, log_level="error"))
+    server_task = asyncio.create_task(server.serve([listener]))
+    socket_clients = []
+
+    async def connect(token=None):
+        socket_client = SocketClient()
+        socket_clients.append(socket_client)
+        await socket_client.connect(f"http://127.0.0.1:{listener.getsockname()[1]}", token)
+        return socket_client
+
+    yield connect
+    for socket_client in socket_clients:
+        await socket_client.disconnect()
+    server.should_exit = True
+    await server_task

@@ -1,0 +1,52 @@
+from decimal import Decimal
+
+from app.core.clock import get_current_time
+from app.shops.models import (
+    AutopilotRuleRecord,
+    CitySide,
+    ManualQuoteRecord,
+    ShopRecord,
+    ShopStatus,
+    ShopType,
+)
+from dev.demo.shops import create_weekly_hours
+
+
+def create_rate_row(code="USD", buy=34.05, sell=34.12, updated_at=None, **fields):
+    timestamp = (updated_at or get_current_time()).isoformat()
+    return {"instrumentCode": code, "buy": buy, "sell": sell, "updatedAt": timestamp, **fields}
+
+
+def create_shop(**overrides):
+    defaults = {
+        "type": ShopType.EXCHANGE,
+        "name": "Lale Döviz",
+        "address": "Kapalıçarşı, Fatih",
+        "lat": 41.0106,
+        "lng": 28.9681,
+        "side": CitySide.EUROPEAN,
+        "phone": "+902120000001",
+        "hours": create_weekly_hours("09:00", "19:00", {6}),
+        "status": ShopStatus.ACTIVE,
+    }
+    return ShopRecord(**defaults | overrides)
+
+
+def create_manual_quote(shop, code="USD", buy="34.00", sell="34.20"):
+    return ManualQuoteRecord(
+        shop_id=shop.id,
+        instrument_code=code,
+        buy=Decimal(buy),
+        sell=Decimal(sell),
+        updated_at=get_current_time(),
+    )
+
+
+def create_autopilot_rule(shop, code="USD", buy_margin="1", sell_margin="1", enabled=True):
+    return AutopilotRuleRecord(
+        shop_id=shop.id,
+        instrument_code=code,
+        buy_margin_pct=Decimal(buy_margin),
+        sell_margin_pct=Decimal(sell_margin),
+        enabled=enabled,
+    )
