@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from uuid import uuid4
 
 import asyncpg
 from alembic import command
@@ -11,7 +12,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import CONNECT_TIMEOUT_SECONDS, DATABASE_CONNECTION_ERRORS
 from app.core.migrations import create_alembic_config, format_connection_error
+from app.core.settings import load_settings
 from app.metadata import load_metadata
+from dev.settings import DevSettings
 
 DEMO_MARKER = "rayic-demo"
 CATALOGUE_TABLE_NAMES = {"alembic_version", "instrument", "bank"}
@@ -76,6 +79,18 @@ async def prepare_database(database_url: str) -> None:
     await mark_as_demo_database(database_url)
     # Alembic's env.py starts an event loop of its own.
     await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
+
+
+@asynccontextmanager
+async def create_temporary_database() -> AsyncIterator[str]:
+    """Yield the URL of a new, migrated database on the server that DATABASE_URL names."""
+    server_url = load_settings(DevSettings).database_url
+    database_url = replace_database_name(server_url, f"rayic_test_{uuid4().hex}")
+    await prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        await drop_database(database_url)
 
 
 async def delete_all_data(session: AsyncSession) -> None:

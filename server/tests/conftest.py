@@ -1,15 +1,16 @@
 import asyncio
 import socket
-from uuid import uuid4
 
 import httpx
 import pytest
 import time_machine
 import uvicorn
 
-from app.core.settings import load_settings
 from app.factory import create_app
-from dev.database import delete_all_data, drop_database, prepare_database, replace_database_name
+from dev.database import (
+    create_temporary_database,
+    delete_all_data,
+)
 from dev.settings import DevSettings
 from tests.support.clock import NOW
 from tests.support.sockets import SocketClient
@@ -17,12 +18,8 @@ from tests.support.sockets import SocketClient
 
 @pytest.fixture(scope="session")
 async def database_url():
-    url = replace_database_name(
-        load_settings(DevSettings).database_url, f"rayic_test_{uuid4().hex}"
-    )
-    await prepare_database(url)
-    yield url
-    await drop_database(url)
+    async with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(autouse=True)

@@ -73,7 +73,7 @@ async def ingest_rates(
         )
         records[rate.instrument_code] = record
         session.add(record)
-        accepted_rates.append(MarketRate(**values))
+        accepted_rates.append(MarketRate.from_record(record))
 
     result = await validator.process_rows(rows, store_row)
     if accepted_rates:

@@ -1,11 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import StringConstraints, computed_field
+from pydantic import StringConstraints
 
 from app.core.schemas import ApiModel, JsonDecimal
-from app.market.models import InstrumentKind, InstrumentUnit
+from app.market.models import InstrumentKind, InstrumentUnit, MarketRateRecord
 from app.market.prices import calculate_change_pct, round_decimal
 
 # An instrument code or a bank code, in either letter case.
@@ -28,12 +28,13 @@ class MarketRate(ApiModel):
     buy: JsonDecimal
     sell: JsonDecimal
     prev_close: JsonDecimal
+    change_pct: JsonDecimal
     updated_at: datetime
 
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def change_pct(self) -> float:
-        return float(round_decimal(calculate_change_pct(self.sell, self.prev_close), 2))
+    @classmethod
+    def from_record(cls, record: MarketRateRecord) -> Self:
+        change_pct = round_decimal(calculate_change_pct(record.sell, record.prev_close), 2)
+        return cls(**record.model_dump(), change_pct=change_pct)
 
 
 class HistoryRange(StrEnum):

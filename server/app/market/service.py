@@ -32,7 +32,7 @@ async def list_rates(session: AsyncSession) -> list[MarketRate]:
     records = await session.exec(
         select(MarketRateRecord).join(InstrumentRecord).order_by(col(InstrumentRecord.order))
     )
-    return [MarketRate.model_validate(record) for record in records]
+    return [MarketRate.from_record(record) for record in records]
 
 
 async def list_bank_rates(session: AsyncSession, instrument_code: str) -> list[BankRate]:
