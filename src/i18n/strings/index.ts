@@ -1,0 +1,10 @@
+export { default as common } from './common';
+export { default as connection } from './connection';
+export { default as finder } from './finder';
+export { default as instrumentDetail } from './instrumentDetail';
+export { default as location } from './location';
+export { default as market } from './market';
+export { default as more } from './more';
+export { default as shop } from './shop';
+export { default as tabs } from './tabs';
+export { default as time } from './time';

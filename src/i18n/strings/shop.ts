@@ -1,0 +1,36 @@
+import { defineStrings } from '../language';
+
+export default defineStrings({
+  en: {
+    count_one: '{{count}} shop',
+    count_other: '{{count}} shops',
+    side: { european: 'European Side', anatolian: 'Anatolian Side' },
+    open: 'Open',
+    closed: 'Closed',
+    openNow: 'Open now',
+    openUntil: 'Open until {{time}}',
+    openAllDay: 'Open 24 hours',
+    opensAt: 'Closed · opens {{time}}',
+    bestPrice: 'Best price',
+    outdated: 'Outdated',
+    nearest: 'Nearest',
+    noQuotesTitle: 'No shop prices yet',
+    noQuotesMessage: 'No shop has posted a price for {{name}}.',
+  },
+  tr: {
+    count_one: '{{count}} işletme',
+    count_other: '{{count}} işletme',
+    side: { european: 'Avrupa Yakası', anatolian: 'Anadolu Yakası' },
+    open: 'Açık',
+    closed: 'Kapalı',
+    openNow: 'Şu an açık',
+    openUntil: 'Açık · kapanış {{time}}',
+    openAllDay: '24 saat açık',
+    opensAt: 'Kapalı · açılış {{time}}',
+    bestPrice: 'En iyi fiyat',
+    outdated: 'Güncel değil',
+    nearest: 'En yakın',
+    noQuotesTitle: 'Henüz fiyat veren yok',
+    noQuotesMessage: '{{name}} için fiyat giren işletme yok.',
+  },
+});
