@@ -1,0 +1,24 @@
+import './preview.css';
+
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+import { createSocketClient } from '../../src/api/socketClient';
+import { nativeNetwork } from '../../src/services/native/nativeNetwork';
+import type { Services } from '../../src/services/types';
+import { getDevApiUrl } from '../apiUrl';
+import { browserLocation } from './browserLocation';
+import { browserPermissions } from './browserPermissions';
+
+export async function createBrowserServices(): Promise<Services> {
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+
+  // End-to-end tests run one server per worker and store its address.
+  const apiUrl = localStorage.getItem('dev.apiUrl') ?? getDevApiUrl(window.location.hostname);
+  return {
+    http: { baseUrl: apiUrl, fetch: (request) => fetch(request) },
+    socket: createSocketClient(apiUrl),
+    network: nativeNetwork,
+    permissions: browserPermissions,
+    location: browserLocation,
+  };
+}

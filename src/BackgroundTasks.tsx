@@ -1,0 +1,15 @@
+import { useListInstrumentsQuery, useListRatesQuery, useListShopsQuery } from './api/generated';
+import { useLiveConnection } from './modules/connection/useLiveConnection';
+import { usePositionRefresh } from './modules/location/usePositionRefresh';
+import { useClockTicks } from './modules/time/useClockTicks';
+
+/** Runs what lasts as long as the app does. Renders nothing, so its updates re-render nothing. */
+export function BackgroundTasks(): null {
+  useListInstrumentsQuery();
+  useListRatesQuery();
+  useListShopsQuery();
+  useLiveConnection();
+  useClockTicks();
+  usePositionRefresh();
+  return null;
+}

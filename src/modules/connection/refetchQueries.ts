@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+
+import { addTagTypes, api } from '../../api/generated';
+import type { AppThunk } from '../../store/createStore';
+import { useAppDispatch } from '../../store/hooks';
+
+/** Refetches every query that is in use, and resolves when all have settled. */
+export function refetchQueries(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(api.util.invalidateTags([...addTagTypes]));
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
+}
+
+export function useRefetch(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  return useCallback(() => dispatch(refetchQueries()), [dispatch]);
+}

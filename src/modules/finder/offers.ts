@@ -1,0 +1,49 @@
+import type { Instrument } from '../../api/generated';
+import { calculateTotal } from '../money/calculateTotal';
+import { type RankingOptions, rankQuotes } from '../quotes/rankQuotes';
+import type { LocatedQuote } from '../quotes/useRankedQuotes';
+import type { LocatedShop } from '../shops/shopsSlice';
+
+/** A valid amount of one instrument, with the quotes that pass the filter. */
+export interface QuotedItem {
+  instrument: Instrument;
+  amount: number;
+  quotes: LocatedQuote[];
+}
+
+export interface OfferLine {
+  instrument: Instrument;
+  amount: number;
+  price: number;
+  total: number;
+}
+
+/** What one shop charges or pays for the whole search. */
+export interface Offer extends LocatedShop {
+  lines: OfferLine[];
+  total: number;
+  updatedAt: string;
+  isFresh: boolean;
+}
+
+export function rankItemOffers(
+  { instrument, amount, quotes }: QuotedItem,
+  options: RankingOptions,
+): Offer[] {
+  return rankQuotes(quotes, options).map(({ shop, distanceMeters, price, updatedAt, isFresh }) => {
+    const total = calculateTotal(amount, price);
+    return {
+      shop,
+      distanceMeters,
+      total,
+      updatedAt,
+      isFresh,
+      lines: [{ instrument, amount, price, total }],
+    };
+  });
+}
+
+export function findNearestOffer(offers: Offer[]): Offer | undefined {
+  const minDistanceMeters = Math.min(...offers.map((offer) => offer.distanceMeters ?? Infinity));
+  return offers.find((offer) => offer.distanceMeters === minDistanceMeters);
+}

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { InstrumentDetailScreen } from '../screens/InstrumentDetail/InstrumentDetailScreen';
+import { TabNavigator } from './TabNavigator';
+
+export const RootStack = createNativeStackNavigator({
+  // Each screen draws the app's own header through `Screen`.
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: TabNavigator,
+    InstrumentDetail: { screen: InstrumentDetailScreen, linking: 'instruments/:instrumentCode' },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+// Types `useNavigation` in every screen, without the screens importing this layer.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
+}

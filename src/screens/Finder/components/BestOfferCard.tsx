@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Caption } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { joinDetails } from '../../../components/joinDetails';
+import { RowLead } from '../../../components/RowLead';
+import { findNearestOffer, type Offer, type OfferLine } from '../../../modules/finder/offers';
+import { useInstrumentLabels } from '../../../modules/instruments/instrumentLabels';
+import { useDistanceLabel } from '../../../modules/location/useDistanceLabel';
+import { useNumberFormat } from '../../../modules/money/numberFormat';
+import { OpenStatus } from '../../../modules/shops/OpenStatus';
+import { useServerNow } from '../../../modules/time/clockSlice';
+import { formatAge } from '../../../modules/time/timeFormat';
+import { layout, SCREEN_GUTTER } from '../../../theme/layout';
+import { createThemedStyles } from '../../../theme/ThemeContext';
+import { ComparisonTile } from './ComparisonTile';
+import { OfferTotal } from './OfferTotal';
+
+interface BestOfferCardProps {
+  offer: Offer;
+  /** The whole ranking, which starts with `offer`. */
+  offers: Offer[];
+}
+
+function UnitPrice({ line }: { line: OfferLine }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice } = useNumberFormat();
+  const { unit } = useInstrumentLabels(line.instrument);
+  return (
+    <View style={layout.alignEnd}>
+      <AppText variant="price">{formatPrice(line.price, line.instrument.kind)}</AppText>
+      <Caption>{t('finder.perUnit', { unit })}</Caption>
+    </View>
+  );
+}
+
+export function BestOfferCard({ offer, offers }: BestOfferCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useServerNow();
+  const { shop, lines, total } = offer;
+  const distanceLabel = useDistanceLabel(shop);
+  const freshOffers = offers.filter(({ isFresh }) => isFresh);
+  const worstOffer = freshOffers.at(-1) ?? offer;
+  const isNearest = offer === findNearestOffer(freshOffers);
+
+  return (
+    <Card role="region" aria-label={t('shop.bestPrice')}>
+      <View style={[layout.tightRow, styles.ribbon]}>
+        <Icon name="star" size={14} color="onPositive" />
+        <AppText variant="captionStrong" color="onPositive" style={layout.fill}>
+          {t('finder.bestOf', { count: freshOffers.length })}
+        </AppText>
+        <AppText variant="caption" color="onPositive">
+          {formatAge(offer.updatedAt, now, t)}
+        </AppText>
+      </View>
+      <View style={layout.splitRow}>
+        <RowLead>
+          <View style={layout.fill}>
+            <AppText variant="heading">{shop.name}</AppText>
+            <Caption>
+              {joinDetails(
+                isNearest && t('shop.nearest'),
+                distanceLabel ?? t(`shop.side.${shop.side}`),
+              )}{' '}
+              · <OpenStatus hours={shop.hours} isDetailed />
+            </Caption>
+          </View>
+        </RowLead>
+        {lines.map((line) => (
+          <UnitPrice key={line.instrument.code} line={line} />
+        ))}
+      </View>
+      <OfferTotal total={total} lines={lines} />
+      <View style={styles.tiles}>
+        <ComparisonTile
+          total={total}
+          otherTotal={worstOffer.total}
+          caption={t('finder.thanWorstShop')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  ribbon: {
+    marginTop: -SCREEN_GUTTER,
+    marginHorizontal: -SCREEN_GUTTER,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: 8,
+    backgroundColor: colors.positive,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+}));

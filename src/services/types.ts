@@ -1,0 +1,52 @@
+import type { SocketClient } from '../api/socketClient';
+
+/** One interface per device capability. An entry point passes the implementations to `App`. */
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface HttpService {
+  baseUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+}
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface NetworkService {
+  /** Returns the function that removes `listener`. */
+  addListener: (listener: (isConnected: boolean) => void) => () => void;
+}
+
+export type PermissionName = 'location' | 'notifications';
+
+/** Android reports `undetermined` from a check even after the user has refused. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface PermissionService {
+  checkPermission: (name: PermissionName) => Promise<PermissionStatus>;
+  requestPermission: (name: PermissionName) => Promise<'granted' | 'denied'>;
+  openSettings: (name: PermissionName) => Promise<void>;
+}
+
+export interface DevicePosition extends Coordinates {
+  isApproximate: boolean;
+}
+
+export interface LocationService {
+  /** Resolves to null when location services are off or no fix arrives in time. */
+  getPosition: () => Promise<DevicePosition | null>;
+}
+
+export interface Services {
+  http: HttpService;
+  socket: SocketClient;
+  network: NetworkService;
+  permissions: PermissionService;
+  location: LocationService;
+}

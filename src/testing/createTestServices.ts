@@ -1,0 +1,22 @@
+import { InMemoryApi } from '../../dev/inMemory/InMemoryApi';
+import { ScriptedSocket } from '../../dev/inMemory/ScriptedSocket';
+import type { Services } from '../services/types';
+
+export const GRAND_BAZAAR = { lat: 41.0092, lng: 28.9712, isApproximate: false };
+
+export function createTestServices() {
+  const http = new InMemoryApi();
+  return {
+    http,
+    socket: new ScriptedSocket(() => http.isReachable),
+    network: { addListener: jest.fn().mockReturnValue(() => {}) },
+    permissions: {
+      checkPermission: jest.fn().mockResolvedValue('undetermined'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      openSettings: jest.fn(),
+    },
+    location: { getPosition: jest.fn().mockResolvedValue(GRAND_BAZAAR) },
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
