@@ -1,0 +1,96 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { createI18n } from '../../src/i18n/createI18n';
+import type { Language } from '../../src/i18n/language';
+import { DevServer } from './DevServer';
+
+const GRAND_BAZAAR = { latitude: 41.0092, longitude: 28.9712 };
+
+/** One installation of the app, in the browser preview. */
+export class Phone {
+  readonly t: TFunction;
+
+  constructor(
+    readonly page: Page,
+    private readonly server: DevServer,
+    language: Language = 'en',
+  ) {
+    this.t = createI18n(language).t;
+  }
+
+  async openApp(path = '/') {
+    await this.seedStorage('dev.apiUrl', this.server.url);
+    await this.page.goto(path);
+  }
+
+  /** Sets a localStorage entry before the app starts, unless the app has written its own. */
+  async seedStorage(key: string, value: string) {
+    await this.page.addInitScript(
+      (entry) => localStorage.setItem(entry.key, localStorage.getItem(entry.key) ?? entry.value),
+      { key, value },
+    );
+  }
+
+  async allowLocation() {
+    await this.page.context().grantPermissions(['geolocation']);
+    await this.page.context().setGeolocation(GRAND_BAZAAR);
+  }
+
+  async denyLocation() {
+    // Chromium denies every permission that is not in the granted list.
+    await this.page.context().grantPermissions([]);
+  }
+
+  /** Makes the API unreachable, while the app itself can still be loaded. */
+  async blockServer() {
+    await this.page.route(`${this.server.url}/**`, (route) => route.abort());
+    await this.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  }
+
+  async waitUntilPersisted(sliceName: string, text: string) {
+    await this.page.waitForFunction(
+      (entry) => localStorage.getItem(`persist:${entry.sliceName}`)?.includes(entry.text),
+      { sliceName, text },
+    );
+  }
+
+  /** Screens beneath the current one stay in the DOM, so only visible elements count. */
+  getControl(role: Parameters<Page['getByRole']>[0], name?: string | RegExp) {
+    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true });
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.getControl('button', name).last().click();
+  }
+
+  async selectOption(name: string | RegExp) {
+    await this.getControl('radio', name).last().click();
+  }
+
+  async openTab(name: string) {
+    await this.getControl('tab', name).click();
+  }
+
+  async fillField(name: string | RegExp, text: string) {
+    await this.getControl('textbox', name).last().fill(text);
+  }
+
+  /** Drags right from the centre of `target` and keeps the pointer down. */
+  async dragAcross(target: Locator) {
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.page.mouse.move(x + width / 2, y + height / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width * 0.65, y + height / 2, { steps: 10 });
+  }
+
+  async chooseInstrument(name: string | RegExp) {
+    await this.pressButton(new RegExp(`${this.t('market.changeInstrument', { name: '' })}$`));
+    await this.selectOption(name);
+    await expect(this.getControl('dialog', this.t('market.chooseInstrument'))).toBeHidden();
+  }
+}
