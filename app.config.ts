@@ -1,7 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
+import type { BuildConfig } from './src/services/buildConfig';
+
 const APP_ID = 'app.rayic.mobile';
 const ACCENT_COLOR = '#F07400';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const extra: BuildConfig = { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) };
 
 const config: ExpoConfig = {
   name: 'Rayiç',
@@ -21,7 +27,9 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT_COLOR,
     },
   },
+  extra,
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     [
       'expo-splash-screen',
       {

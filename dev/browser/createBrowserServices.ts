@@ -8,6 +8,7 @@ import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../apiUrl';
 import { browserLocation } from './browserLocation';
 import { browserPermissions } from './browserPermissions';
+import { LeafletMapView } from './LeafletMapView';
 
 export async function createBrowserServices(): Promise<Services> {
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
@@ -20,5 +21,7 @@ export async function createBrowserServices(): Promise<Services> {
     network: nativeNetwork,
     permissions: browserPermissions,
     location: browserLocation,
+    linking: { openUrl: async (url) => window.open(url) },
+    MapView: LeafletMapView,
   };
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
@@ -29,18 +28,6 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       </AppText>
       {action && <Button {...action} size="medium" style={styles.action} />}
     </View>
-  );
-}
-
-export function LoadErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title={t('common.loadErrorTitle')}
-      message={t('common.connectionError')}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-    />
   );
 }
 

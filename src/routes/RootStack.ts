@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BanksScreen } from '../screens/Banks/BanksScreen';
+import { ConverterScreen } from '../screens/Converter/ConverterScreen';
 import { InstrumentDetailScreen } from '../screens/InstrumentDetail/InstrumentDetailScreen';
+import { ShopDetailScreen } from '../screens/ShopDetail/ShopDetailScreen';
 import { TabNavigator } from './TabNavigator';
 
 export const RootStack = createNativeStackNavigator({
@@ -9,6 +12,9 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: TabNavigator,
     InstrumentDetail: { screen: InstrumentDetailScreen, linking: 'instruments/:instrumentCode' },
+    ShopDetail: { screen: ShopDetailScreen, linking: 'shops/:shopId' },
+    Banks: { screen: BanksScreen, linking: 'banks/:instrumentCode' },
+    Converter: { screen: ConverterScreen, linking: 'converter' },
   },
 });
 

@@ -1,4 +1,7 @@
+import type { ComponentType } from 'react';
+
 import type { SocketClient } from '../api/socketClient';
+import type { MapViewProps } from './map';
 
 /** One interface per device capability. An entry point passes the implementations to `App`. */
 
@@ -43,10 +46,18 @@ export interface LocationService {
   getPosition: () => Promise<DevicePosition | null>;
 }
 
+export interface LinkingService {
+  /** Rejects if no installed app handles `url`. */
+  openUrl: (url: string) => Promise<unknown>;
+}
+
 export interface Services {
   http: HttpService;
   socket: SocketClient;
   network: NetworkService;
   permissions: PermissionService;
   location: LocationService;
+  linking: LinkingService;
+  /** Null in an Android build without a Google Maps API key. */
+  MapView: ComponentType<MapViewProps> | null;
 }

@@ -1,6 +1,7 @@
 import { InMemoryApi } from '../../dev/inMemory/InMemoryApi';
 import { ScriptedSocket } from '../../dev/inMemory/ScriptedSocket';
 import type { Services } from '../services/types';
+import { FakeMapView } from './FakeMapView';
 
 export const GRAND_BAZAAR = { lat: 41.0092, lng: 28.9712, isApproximate: false };
 
@@ -16,6 +17,8 @@ export function createTestServices() {
       openSettings: jest.fn(),
     },
     location: { getPosition: jest.fn().mockResolvedValue(GRAND_BAZAAR) },
+    linking: { openUrl: jest.fn().mockResolvedValue(true) },
+    MapView: FakeMapView,
   } satisfies Services;
 }
 

@@ -1,8 +1,11 @@
+export { default as banks } from './banks';
 export { default as common } from './common';
 export { default as connection } from './connection';
+export { default as converter } from './converter';
 export { default as finder } from './finder';
 export { default as instrumentDetail } from './instrumentDetail';
 export { default as location } from './location';
+export { default as map } from './map';
 export { default as market } from './market';
 export { default as more } from './more';
 export { default as shop } from './shop';

@@ -1,6 +1,6 @@
 import { defineStrings } from '../language';
 
 export default defineStrings({
-  en: { Markets: 'Markets', Finder: 'Finder', More: 'More' },
-  tr: { Markets: 'Piyasa', Finder: 'Fiyat Bul', More: 'Daha Fazla' },
+  en: { Markets: 'Markets', Map: 'Map', Finder: 'Finder', More: 'More' },
+  tr: { Markets: 'Piyasa', Map: 'Harita', Finder: 'Fiyat Bul', More: 'Daha Fazla' },
 });

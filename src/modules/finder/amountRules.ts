@@ -21,6 +21,8 @@ export const AMOUNT_RULES: Record<InstrumentUnit, AmountRule> = {
   ounce: { min: 0.01, max: 10_000, decimalCount: 2, defaultAmount: 1, presets: [0.5, 1, 5, 10] },
 };
 
+export const LIRA_PRESETS = [5000, 10_000, 50_000, 100_000];
+
 export function isValidAmount(amount: number | null, unit: InstrumentUnit): amount is number {
   const { min, max, decimalCount } = AMOUNT_RULES[unit];
   return (

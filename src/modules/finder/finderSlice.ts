@@ -41,13 +41,16 @@ export const finderSlice = createSlice({
     ) {
       state.items[index] = item;
     },
+    finderSearchStarted(state, { payload }: PayloadAction<FinderItem>) {
+      state.items = [payload];
+    },
     shopFilterChanged(state, { payload }: PayloadAction<Partial<ShopFilter>>) {
       Object.assign(state.filter, payload);
     },
   },
 });
 
-export const { finderItemChanged, shopFilterChanged } = finderSlice.actions;
+export const { finderItemChanged, finderSearchStarted, shopFilterChanged } = finderSlice.actions;
 
 export const finderPersistence: PersistOptions<FinderState> = {
   version: 1,

@@ -1,5 +1,5 @@
+import type { LocatedShop } from '../shops/locateShops';
 import { isShopOpen } from '../shops/openingHours';
-import type { LocatedShop } from '../shops/shopsSlice';
 import type { ShopFilter } from './finderSlice';
 
 const NEARBY_RADIUS_METERS = 5000;

@@ -1,8 +1,8 @@
 import type { Instrument } from '../../api/generated';
 import { calculateTotal } from '../money/calculateTotal';
+import type { LocatedQuote } from '../quotes/locateQuotes';
 import { type RankingOptions, rankQuotes } from '../quotes/rankQuotes';
-import type { LocatedQuote } from '../quotes/useRankedQuotes';
-import type { LocatedShop } from '../shops/shopsSlice';
+import type { LocatedShop } from '../shops/locateShops';
 
 /** A valid amount of one instrument, with the quotes that pass the filter. */
 export interface QuotedItem {

@@ -10,6 +10,7 @@ import noFlag from 'circle-flags/flags/no.svg';
 import ruFlag from 'circle-flags/flags/ru.svg';
 import saFlag from 'circle-flags/flags/sa.svg';
 import seFlag from 'circle-flags/flags/se.svg';
+import trFlag from 'circle-flags/flags/tr.svg';
 import usFlag from 'circle-flags/flags/us.svg';
 import { Image } from 'expo-image';
 import { type ReactElement, useId } from 'react';
@@ -21,6 +22,7 @@ import { layout } from '../../theme/layout';
 import { useColors } from '../../theme/ThemeContext';
 
 const FLAGS: Record<string, number> = {
+  TRY: trFlag,
   USD: usFlag,
   EUR: euFlag,
   GBP: gbFlag,

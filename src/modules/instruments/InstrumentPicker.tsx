@@ -96,7 +96,7 @@ export function InstrumentPicker({
   ...sheetProps
 }: InstrumentPickerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = usePillStyles();
+  const styles = useStyles();
   const { name, title } = useInstrumentLabels(instrument);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -123,7 +123,17 @@ export function InstrumentPicker({
   );
 }
 
-export const usePillStyles = createThemedStyles((colors) => ({
+/** The counterpart of `InstrumentPicker` beside an amount in lira. */
+export function LiraPill(): ReactElement {
+  return (
+    <View style={useStyles().pill}>
+      <InstrumentIcon instrumentCode="TRY" size={26} />
+      <AppText variant="bodyStrong">TRY</AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
   pill: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Instrument } from '../../api/generated';
@@ -8,7 +8,7 @@ import { INSTRUMENT_KINDS, KindHeader } from './KindHeader';
 
 interface KindSectionsProps {
   instruments: Instrument[];
-  renderRow: (instrument: Instrument) => ReactElement;
+  renderRow: (instrument: Instrument) => ReactNode;
   /** Appears at the end of each section header. */
   headerAccessory?: ReactNode;
 }

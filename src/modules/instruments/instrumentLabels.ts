@@ -37,3 +37,17 @@ export function getInstrumentLabels(
 export function useInstrumentLabels(instrument: Instrument): InstrumentLabels {
   return getInstrumentLabels(instrument, useLanguage(), useTranslation().t);
 }
+
+/** "1,000 USD", "30 g 22K Bracelet", "10 × Quarter Gold" */
+export function formatQuantity(
+  amount: number,
+  instrument: Instrument,
+  language: Language,
+  t: TFunction,
+): string {
+  const { unit } = instrument;
+  const amountText = NUMBER_FORMATS[language].formatAmount(amount);
+  const quantity =
+    unit === 'unit' ? amountText : t(`market.quantity.${unit}`, { amount: amountText });
+  return `${quantity} ${getInstrumentLabels(instrument, language, t).title}`;
+}

@@ -1,6 +1,8 @@
 import { Big } from 'big.js';
 
+import { roundDecimal } from './priceMath';
+
 /** Returns `amount` × `price` in TRY, calculated in decimal and rounded half up to kuruş. */
 export function calculateTotal(amount: number, price: number): number {
-  return Big(amount).times(price).round(2, Big.roundHalfUp).toNumber();
+  return roundDecimal(Big(amount).times(price), 2);
 }

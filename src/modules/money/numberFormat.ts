@@ -1,8 +1,7 @@
-import { Big } from 'big.js';
-
 import type { InstrumentKind } from '../../api/generated';
 import type { Language } from '../../i18n/language';
 import { useLanguage } from '../../i18n/useLanguage';
+import { roundDecimal } from './priceMath';
 
 export const PRICE_DECIMALS: Record<InstrumentKind, number> = { currency: 4, gold: 2 };
 
@@ -23,7 +22,7 @@ function formatDecimal(
     new Intl.NumberFormat(LOCALES[language], { minimumFractionDigits, maximumFractionDigits });
   intlFormats.set(key, intlFormat);
   // Rounded first, because the platforms' Intl implementations disagree on ties.
-  return intlFormat.format(Big(value).round(maximumFractionDigits, Big.roundHalfUp).toNumber());
+  return intlFormat.format(roundDecimal(value, maximumFractionDigits));
 }
 
 /** Formats the magnitude of `value` and prefixes + or −. Zero has no sign. */

@@ -1,6 +1,10 @@
-import { Big } from 'big.js';
+import { Big, type BigSource } from 'big.js';
 
 import type { PricePair, TradeDirection } from './tradeDirection';
+
+export function roundDecimal(value: BigSource, decimalCount: number): number {
+  return Big(value).round(decimalCount, Big.roundHalfUp).toNumber();
+}
 
 export function subtractDecimals(minuend: number, subtrahend: number): number {
   return Big(minuend).minus(subtrahend).toNumber();

@@ -8,6 +8,8 @@ export interface PricePair {
   sell: number;
 }
 
+export const PRICE_SIDES = ['buy', 'sell'] as const satisfies (keyof PricePair)[];
+
 export function getOppositeSide(side: keyof PricePair): keyof PricePair {
   return side === 'buy' ? 'sell' : 'buy';
 }

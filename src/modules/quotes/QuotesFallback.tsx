@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Instrument } from '../../api/generated';
 import type { LoadStatus } from '../../api/loadStatus';
-import { EmptyState, LoadErrorState } from '../../components/EmptyState';
-import { SkeletonRows } from '../../components/Skeleton';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadFallback } from '../connection/LoadFallback';
 import { useRefetch } from '../connection/refetchQueries';
 import { useInstrumentLabels } from '../instruments/instrumentLabels';
 
@@ -19,8 +19,7 @@ export function QuotesFallback({ status, instrument }: QuotesFallbackProps): Rea
   const { name } = useInstrumentLabels(instrument);
   const refetch = useRefetch();
 
-  if (status === 'loading') return <SkeletonRows rowCount={4} />;
-  if (status === 'error') return <LoadErrorState onRetry={refetch} />;
+  if (status !== 'ready') return <LoadFallback status={status} />;
   return (
     <EmptyState
       icon="storefront"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { joinDetails } from '../../components/joinDetails';
 import { RowLead } from '../../components/RowLead';
+import { Touchable } from '../../components/Touchable';
 import { layout } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { useDistanceLabel } from '../location/useDistanceLabel';
@@ -13,8 +15,8 @@ import { subtractDecimals } from '../money/priceMath';
 import { OpenStatus } from '../shops/OpenStatus';
 import { useServerNow } from '../time/clockSlice';
 import { formatAge } from '../time/timeFormat';
+import type { RankedQuote } from './locateQuotes';
 import { RankBadge } from './RankBadge';
-import type { RankedQuote } from './useRankedQuotes';
 
 interface ShopQuoteRowProps {
   quote: Pick<RankedQuote, 'shop' | 'updatedAt' | 'isFresh' | 'price'>;
@@ -36,6 +38,7 @@ export function ShopQuoteRow({
 }: ShopQuoteRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const now = useServerNow();
   const { shop, isFresh, price } = quote;
   const distanceLabel = useDistanceLabel(shop);
@@ -43,7 +46,11 @@ export function ShopQuoteRow({
   const difference = formatWithSign(subtractDecimals(price, bestPrice), formatPrice);
 
   return (
-    <View accessible role="listitem" style={[layout.listRow, isBest && styles.bestRow]}>
+    <Touchable
+      role="link"
+      onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
+      style={[layout.listRow, isBest && styles.bestRow]}
+    >
       <RowLead>
         <RankBadge label={isFresh ? rank : undefined} isBest={isBest} />
         <View style={layout.fill}>
@@ -77,7 +84,7 @@ export function ShopQuoteRow({
           <Caption>{isFresh ? difference : t('shop.outdated')}</Caption>
         )}
       </View>
-    </View>
+    </Touchable>
   );
 }
 

@@ -21,6 +21,10 @@ export type Ranked<Quote> = Quote & {
   isFresh: boolean;
 };
 
+export function isFreshAge(ageMs: number): boolean {
+  return ageMs <= QUOTE_MAX_AGE_MS;
+}
+
 /** Sorts best first: fresh before stale, then by price, distance, newest quote and shop id. */
 export function rankQuotes<Quote extends RankableQuote>(
   quotes: readonly Quote[],
@@ -31,7 +35,12 @@ export function rankQuotes<Quote extends RankableQuote>(
   return quotes
     .map((quote) => {
       const ageMs = now - Date.parse(quote.updatedAt);
-      return { ...quote, price: quote[priceSide], ageMs, isFresh: ageMs <= QUOTE_MAX_AGE_MS };
+      // Object.assign, because a spread followed by new keys measures several times slower.
+      return Object.assign({}, quote, {
+        price: quote[priceSide],
+        ageMs,
+        isFresh: isFreshAge(ageMs),
+      });
     })
     .sort(
       (left, right) =>

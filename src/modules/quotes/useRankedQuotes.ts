@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 
-import { api, type ShopQuote } from '../../api/generated';
+import { api } from '../../api/generated';
 import type { LoadStatus } from '../../api/loadStatus';
 import { useAppSelector } from '../../store/hooks';
 import { useTradeDirection } from '../preferences/preferencesSlice';
-import { type LocatedShop, selectLocatedShops } from '../shops/shopsSlice';
+import { selectLocatedShops } from '../shops/shopsSlice';
 import { useServerNow } from '../time/clockSlice';
-import { type Ranked, rankQuotes } from './rankQuotes';
+import { type LocatedQuote, locateQuotes, type RankedQuote } from './locateQuotes';
+import { rankQuotes } from './rankQuotes';
 import { useQuoteRooms } from './useQuoteRooms';
-
-export type LocatedQuote = ShopQuote & LocatedShop;
-export type RankedQuote = Ranked<LocatedQuote>;
 
 interface LocatedQuoteLists {
   /** One list per instrument code. */
@@ -18,17 +16,6 @@ interface LocatedQuoteLists {
   status: LoadStatus;
   /** When the oldest list was received, while the lists are not live. Otherwise null. */
   snapshotTime: number | null;
-}
-
-/** Attaches each quote's shop, and drops the quotes of shops that are not active. */
-export function locateQuotes(
-  quotes: ShopQuote[],
-  locatedShops: Map<string, LocatedShop>,
-): LocatedQuote[] {
-  return quotes.flatMap((quote) => {
-    const locatedShop = locatedShops.get(quote.shopId);
-    return locatedShop ? { ...quote, ...locatedShop } : [];
-  });
 }
 
 export function useLocatedQuotes(instrumentCodes: string[]): LocatedQuoteLists {

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/generated';
-import { EmptyState, LoadErrorState } from '../../components/EmptyState';
-import { SkeletonRows } from '../../components/Skeleton';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { LoadFallback } from '../connection/LoadFallback';
 import { useRefetch } from '../connection/refetchQueries';
 
 /** The state of a screen that needs the catalogue or a rate and has none cached. */
@@ -15,8 +17,8 @@ export function MarketDataFallback(): ReactElement {
     api.endpoints.listRates.useQueryState(),
   ];
 
-  if (queries.some((query) => query.isError)) return <LoadErrorState onRetry={refetch} />;
-  if (!queries.every((query) => query.isSuccess)) return <SkeletonRows rowCount={7} />;
+  if (queries.some((query) => query.isError)) return <LoadFallback status="error" />;
+  if (!queries.every((query) => query.isSuccess)) return <LoadFallback status="loading" />;
   return (
     <EmptyState
       icon="stats-chart"
@@ -24,5 +26,15 @@ export function MarketDataFallback(): ReactElement {
       message={t('market.noRatesMessage')}
       action={{ label: t('common.retry'), onPress: refetch }}
     />
+  );
+}
+
+export function MarketDataFallbackScreen(screenProps: ComponentProps<typeof Screen>): ReactElement {
+  return (
+    <Screen {...screenProps}>
+      <ScrollContent>
+        <MarketDataFallback />
+      </ScrollContent>
+    </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { type HistoryRange, useListRatePointsQuery } from '../../api/generated';
 import { getLoadStatus, type LoadStatus } from '../../api/loadStatus';
+import { usePollingWhileVisible } from '../connection/usePollingWhileVisible';
 import { calculateMid } from '../money/priceMath';
 import { useRate } from './ratesSlice';
 
@@ -16,10 +16,9 @@ export function useRateHistory(
   code: string,
   range: HistoryRange,
 ): { points: ChartPoint[]; status: LoadStatus } {
-  const isFocused = useIsFocused();
   const { currentData, isError } = useListRatePointsQuery(
     { code, range },
-    { pollingInterval: isFocused ? HISTORY_POLLING_INTERVAL_MS : 0 },
+    usePollingWhileVisible(HISTORY_POLLING_INTERVAL_MS),
   );
   const rate = useRate(code);
 

@@ -2,10 +2,9 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { api, type Shop } from '../../api/generated';
-import type { Coordinates } from '../../services/types';
 import type { PersistOptions } from '../../store/persistSlice';
 import type { RootState } from '../../store/rootReducer';
-import { calculateDistanceMeters } from '../location/distance';
+import { locateShops } from './locateShops';
 
 interface ShopsState {
   activeShops: Shop[];
@@ -51,21 +50,6 @@ export const shopsPersistence: PersistOptions<ShopsState> = {
     ),
   },
 };
-
-export interface LocatedShop {
-  shop: Shop;
-  /** Null without a device position. */
-  distanceMeters: number | null;
-}
-
-export function locateShops(shops: Shop[], position: Coordinates | null): Map<string, LocatedShop> {
-  return new Map(
-    shops.map((shop) => [
-      shop.id,
-      { shop, distanceMeters: position && calculateDistanceMeters(position, shop) },
-    ]),
-  );
-}
 
 export const selectLocatedShops = createSelector(
   (state: RootState) => state.shops.activeShops,

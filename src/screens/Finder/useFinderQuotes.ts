@@ -4,8 +4,9 @@ import type { LoadStatus } from '../../api/loadStatus';
 import { selectShopFilter } from '../../modules/finder/finderSlice';
 import { matchesShopFilter } from '../../modules/finder/matchesShopFilter';
 import { useTradeDirection } from '../../modules/preferences/preferencesSlice';
+import type { LocatedQuote } from '../../modules/quotes/locateQuotes';
 import type { RankingOptions } from '../../modules/quotes/rankQuotes';
-import { type LocatedQuote, useLocatedQuotes } from '../../modules/quotes/useRankedQuotes';
+import { useLocatedQuotes } from '../../modules/quotes/useRankedQuotes';
 import { useServerNow } from '../../modules/time/clockSlice';
 import { useAppSelector } from '../../store/hooks';
 

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +7,8 @@ import type { Instrument } from '../../api/generated';
 import { Card } from '../../components/Card';
 import { GroupedList } from '../../components/GroupedList';
 import { Screen, ScreenTitle } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TextButton } from '../../components/TextButton';
 import { ConnectionBanner } from '../../modules/connection/ConnectionBanner';
 import { useRefetch } from '../../modules/connection/refetchQueries';
 import { useInstrument } from '../../modules/instruments/catalogueSlice';
@@ -20,7 +20,7 @@ import { TradeDirectionToggle } from '../../modules/preferences/TradeDirectionTo
 import { QuotesFallback } from '../../modules/quotes/QuotesFallback';
 import { ShopQuoteRow } from '../../modules/quotes/ShopQuoteRow';
 import { useRankedQuotes } from '../../modules/quotes/useRankedQuotes';
-import { MarketDataFallback } from '../../modules/rates/MarketDataFallback';
+import { MarketDataFallbackScreen } from '../../modules/rates/MarketDataFallback';
 import { layout } from '../../theme/layout';
 import { FavoriteButton } from './components/FavoriteButton';
 import { PriceHistory } from './components/PriceHistory';
@@ -28,6 +28,7 @@ import { PriceSummary } from './components/PriceSummary';
 
 function InstrumentDetail({ instrument }: { instrument: Instrument }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const refetch = useRefetch();
   const { formatPrice } = useNumberFormat();
   const { name } = useInstrumentLabels(instrument);
@@ -68,7 +69,13 @@ function InstrumentDetail({ instrument }: { instrument: Instrument }): ReactElem
           title={
             shopCount > 0 ? t('shop.count', { count: shopCount }) : t('instrumentDetail.shops')
           }
-        />
+        >
+          <TextButton
+            label={t('banks.title')}
+            trailingIcon="chevron-forward"
+            onPress={() => navigation.navigate('Banks', { instrumentCode: instrument.code })}
+          />
+        </SectionHeader>
         {shopCount > 0 ? (
           <DistancePrompt />
         ) : (
@@ -83,12 +90,5 @@ export function InstrumentDetailScreen({
   route,
 }: StaticScreenProps<{ instrumentCode: string }>): ReactElement {
   const instrument = useInstrument(route.params.instrumentCode);
-  if (instrument) return <InstrumentDetail instrument={instrument} />;
-  return (
-    <Screen>
-      <ScrollContent>
-        <MarketDataFallback />
-      </ScrollContent>
-    </Screen>
-  );
+  return instrument ? <InstrumentDetail instrument={instrument} /> : <MarketDataFallbackScreen />;
 }

@@ -1,6 +1,11 @@
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
 import { createSocketClient } from '../../api/socketClient';
+import { buildConfig } from '../buildConfig';
 import type { Services } from '../types';
 import { nativeLocation } from './nativeLocation';
+import { NativeMapView } from './NativeMapView';
 import { nativeNetwork } from './nativeNetwork';
 import { nativePermissions } from './nativePermissions';
 
@@ -11,5 +16,8 @@ export function createNativeServices(apiUrl: string): Services {
     network: nativeNetwork,
     permissions: nativePermissions,
     location: nativeLocation,
+    linking: { openUrl: openURL },
+    // Google's map view crashes without an API key, even when it shows only bundled tiles.
+    MapView: Platform.OS === 'ios' || buildConfig.hasAndroidMapKey ? NativeMapView : null,
   };
 }

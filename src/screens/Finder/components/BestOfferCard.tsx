@@ -12,11 +12,13 @@ import { useInstrumentLabels } from '../../../modules/instruments/instrumentLabe
 import { useDistanceLabel } from '../../../modules/location/useDistanceLabel';
 import { useNumberFormat } from '../../../modules/money/numberFormat';
 import { OpenStatus } from '../../../modules/shops/OpenStatus';
+import { ShopActions } from '../../../modules/shops/ShopActions';
+import { ShopLink } from '../../../modules/shops/ShopLink';
 import { useServerNow } from '../../../modules/time/clockSlice';
 import { formatAge } from '../../../modules/time/timeFormat';
 import { layout, SCREEN_GUTTER } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/ThemeContext';
-import { ComparisonTile } from './ComparisonTile';
+import { BankComparisonTile, ComparisonTile } from './ComparisonTile';
 import { OfferTotal } from './OfferTotal';
 
 interface BestOfferCardProps {
@@ -60,8 +62,7 @@ export function BestOfferCard({ offer, offers }: BestOfferCardProps): ReactEleme
       </View>
       <View style={layout.splitRow}>
         <RowLead>
-          <View style={layout.fill}>
-            <AppText variant="heading">{shop.name}</AppText>
+          <ShopLink shop={shop}>
             <Caption>
               {joinDetails(
                 isNearest && t('shop.nearest'),
@@ -69,7 +70,7 @@ export function BestOfferCard({ offer, offers }: BestOfferCardProps): ReactEleme
               )}{' '}
               · <OpenStatus hours={shop.hours} isDetailed />
             </Caption>
-          </View>
+          </ShopLink>
         </RowLead>
         {lines.map((line) => (
           <UnitPrice key={line.instrument.code} line={line} />
@@ -82,7 +83,11 @@ export function BestOfferCard({ offer, offers }: BestOfferCardProps): ReactEleme
           otherTotal={worstOffer.total}
           caption={t('finder.thanWorstShop')}
         />
+        {lines.map((line) => (
+          <BankComparisonTile key={line.instrument.code} line={line} />
+        ))}
       </View>
+      <ShopActions shop={shop} />
     </Card>
   );
 }

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '../../../components/AppText';
+import { useBankRates } from '../../../modules/banks/useBankRates';
+import type { OfferLine } from '../../../modules/finder/offers';
+import { calculateTotal } from '../../../modules/money/calculateTotal';
 import { useNumberFormat } from '../../../modules/money/numberFormat';
 import { calculateAdvantage, subtractDecimals } from '../../../modules/money/priceMath';
 import { useTradeDirection } from '../../../modules/preferences/preferencesSlice';
+import { getBestQuote } from '../../../modules/quotes/rankQuotes';
 import { TONES } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/layout';
 import { useColors } from '../../../theme/ThemeContext';
@@ -41,6 +45,19 @@ export function ComparisonTile({
       </AppText>
       <Caption>{caption}</Caption>
     </View>
+  );
+}
+
+export function BankComparisonTile({ line }: { line: OfferLine }): ReactElement | null {
+  const { t } = useTranslation();
+  const bestBankRate = getBestQuote(useBankRates(line.instrument).rankedRates);
+  if (!bestBankRate) return null;
+  return (
+    <ComparisonTile
+      total={line.total}
+      otherTotal={calculateTotal(line.amount, bestBankRate.price)}
+      caption={t('finder.thanBestBank')}
+    />
   );
 }
 

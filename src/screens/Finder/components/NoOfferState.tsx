@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import type { LoadStatus } from '../../../api/loadStatus';
-import { EmptyState, LoadErrorState } from '../../../components/EmptyState';
-import { SkeletonRows } from '../../../components/Skeleton';
+import { EmptyState } from '../../../components/EmptyState';
+import { LoadFallback } from '../../../modules/connection/LoadFallback';
 import { useRefetch } from '../../../modules/connection/refetchQueries';
 import {
   selectShopFilter,
@@ -33,8 +33,7 @@ export function NoOfferState({ hasValidInput, status }: NoOfferStateProps): Reac
         message={t('finder.enterAmountMessage')}
       />
     );
-  if (status === 'loading') return <SkeletonRows rowCount={4} />;
-  if (status === 'error') return <LoadErrorState onRetry={refetch} />;
+  if (status !== 'ready') return <LoadFallback status={status} />;
 
   const action = isFiltered
     ? { label: t('finder.widenFilter'), onPress: () => dispatch(shopFilterChanged(WIDEST_FILTER)) }
