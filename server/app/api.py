@@ -4,6 +4,9 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from app.account import deletion_page
+from app.account.router import router as account_router
+from app.auth.router import router as devices_router
 from app.core import health
 from app.core.errors import ErrorResponse, register_error_handlers
 from app.ingestion.router import router as ingestion_router
@@ -18,6 +21,9 @@ ROUTERS = (
     market_router,
     shops_router,
     ingestion_router,
+    devices_router,
+    account_router,
+    deletion_page.router,
 )
 
 

@@ -2,14 +2,23 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from dataclasses import dataclass
 from datetime import timedelta
 
 import socketio
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from app.api import create_api
+from app.auth.email_codes import delete_expired_email_codes
+from app.auth.email_sender import EmailSender
+from app.auth.google import GoogleVerifier
+from app.auth.sessions import delete_expired_sessions
+from app.auth.users import anonymize_deleted_users
 from app.core.background import repeat_forever, run_in_background
 from app.core.database import Database
+from app.core.pages import STATIC_DIRECTORY
+from app.core.rate_limit import delete_expired_rate_limits
 from app.core.realtime import create_socket_server
 from app.core.response_cache import ResponseCache
 from app.core.scheduler import ScheduledJob, run_scheduler
@@ -23,10 +32,24 @@ from app.market.realtime import (
 )
 from app.shops.realtime import QUOTE_BROADCAST_INTERVAL_SECONDS, QuoteBroadcaster
 
-SCHEDULED_JOBS = (ScheduledJob(downsample_history, timedelta(minutes=15)),)
+SCHEDULED_JOBS = (
+    ScheduledJob(downsample_history, timedelta(minutes=15)),
+    ScheduledJob(delete_expired_rate_limits, timedelta(hours=1)),
+    ScheduledJob(delete_expired_email_codes, timedelta(hours=1)),
+    ScheduledJob(delete_expired_sessions, timedelta(days=1)),
+    ScheduledJob(anonymize_deleted_users, timedelta(days=1)),
+)
 
 
-def create_app(settings: Settings) -> FastAPI:
+@dataclass(frozen=True)
+class Adapters:
+    """The external services. Each entry point passes its own implementations."""
+
+    email_sender: EmailSender
+    google_verifier: GoogleVerifier
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     database = Database(settings.database_url)
     response_cache = ResponseCache(database)
     socket_server = create_socket_server(settings.redis_url)
@@ -58,7 +81,9 @@ def create_app(settings: Settings) -> FastAPI:
 
     app = create_api(lifespan)
     app.mount("/socket.io", socketio.ASGIApp(socket_server))
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.state.settings = settings
+    app.state.adapters = adapters
     app.state.database = database
     app.state.response_cache = response_cache
     return app

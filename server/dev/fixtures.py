@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dev.database import delete_all_data
 from dev.demo.acceptance import load_fixed_shops
 from dev.demo.banks import feed_bank_rates
+from dev.demo.logins import load_test_logins
 from dev.demo.market import STARTING_RATES, load_history, load_starting_rates
 from dev.demo.shops import load_shops
 
@@ -26,3 +27,4 @@ async def load_fixture(session: AsyncSession, name: FixtureName) -> None:
     await load_starting_rates(session)
     await feed_bank_rates(session)
     await (load_shops(session) if is_demo else load_fixed_shops(session))
+    await load_test_logins(session)

@@ -10,6 +10,7 @@ from app.core.server import run_server
 from app.core.settings import load_settings
 from app.factory import create_app
 from app.market.service import list_rates
+from dev.adapters import FakeAdapters
 from dev.database import prepare_database
 from dev.fixtures import FixtureName, load_fixture
 from dev.router import create_dev_router
@@ -26,8 +27,9 @@ async def prepare_demo_database(database_url: str) -> None:
 
 
 def create_dev_app(settings: DevSettings) -> FastAPI:
-    app = create_app(settings)
-    app.include_router(create_dev_router(app))
+    adapters = FakeAdapters()
+    app = create_app(settings, adapters)
+    app.include_router(create_dev_router(app, adapters))
     # The browser preview runs on another port. Phones send no cross-origin requests.
     app.add_middleware(
         CORSMiddleware,

@@ -7,12 +7,14 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, FastAPI
 
+from app.auth.email_sender import Email
 from app.core.background import repeat_forever, run_in_background
 from app.core.clock import get_current_time
 from app.core.database import Database, RequestSession
 from app.core.schemas import ApiModel
 from app.ingestion.schemas import MarketRateInput
 from app.ingestion.service import ingest_rates
+from dev.adapters import FakeAdapters
 from dev.fixtures import FixtureName, load_fixture
 from dev.simulator import SIMULATOR_INTERVAL_SECONDS, MarketSimulator
 
@@ -28,7 +30,7 @@ class SimulatorCommand(ApiModel):
     rates: tuple[RateOverride, ...] = ()
 
 
-def create_dev_router(app: FastAPI) -> APIRouter:
+def create_dev_router(app: FastAPI, adapters: FakeAdapters) -> APIRouter:
     database: Database = app.state.database
     simulator = MarketSimulator(database)
 
@@ -40,6 +42,11 @@ def create_dev_router(app: FastAPI) -> APIRouter:
             yield
 
     router = APIRouter(prefix="/dev", lifespan=lifespan)
+
+    @router.get("/emails")
+    async def list_emails() -> list[Email]:
+        """Newest first."""
+        return adapters.email_sender.sent_emails[::-1]
 
     @router.post("/simulator", status_code=HTTPStatus.NO_CONTENT)
     async def control_simulator(session: RequestSession, command: SimulatorCommand) -> None:
@@ -55,6 +62,7 @@ def create_dev_router(app: FastAPI) -> APIRouter:
         async with database.begin_transaction() as session:
             await load_fixture(session, name)
         app.state.response_cache.clear_entries()
+        adapters.email_sender.sent_emails.clear()
         await simulator.set_paused(name is not FixtureName.DEMO)
 
     return router

@@ -7,6 +7,7 @@ import time_machine
 import uvicorn
 
 from app.factory import create_app
+from dev.adapters import FakeAdapters
 from dev.database import (
     create_temporary_database,
     delete_all_data,
@@ -35,9 +36,14 @@ def settings(database_url):
 
 
 @pytest.fixture
-async def app(settings, monkeypatch):
+def adapters():
+    return FakeAdapters()
+
+
+@pytest.fixture
+async def app(settings, adapters, monkeypatch):
     monkeypatch.setattr("app.core.response_cache.CACHE_TTL_SECONDS", 0)
-    app = create_app(settings)
+    app = create_app(settings, adapters)
     async with app.state.database.begin_transaction() as session:
         await delete_all_data(session)
     yield app

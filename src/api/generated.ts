@@ -4,6 +4,11 @@ export const addTagTypes = [
   "market",
   "shops",
   "ingestion",
+  "devices",
+  "auth",
+  "profile",
+  "account",
+  "export",
   "socket",
 ] as const;
 const injectedRtkApi = api
@@ -104,6 +109,92 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ingestion"],
       }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/devices`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/devices/current`,
+            method: "PUT",
+            body: queryArg,
+          }),
+          invalidatesTags: ["devices"],
+        },
+      ),
+      requestEmailCode: build.mutation<
+        RequestEmailCodeApiResponse,
+        RequestEmailCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/auth/email-code`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signInWithEmail: build.mutation<
+        SignInWithEmailApiResponse,
+        SignInWithEmailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/auth/email-code/verify`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signInWithGoogle: build.mutation<
+        SignInWithGoogleApiResponse,
+        SignInWithGoogleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/auth/google`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/v1/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/v1/me` }),
+        providesTags: ["profile"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/v1/me`, method: "DELETE" }),
+        invalidatesTags: ["account"],
+      }),
+      updatePreferences: build.mutation<
+        UpdatePreferencesApiResponse,
+        UpdatePreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/me`,
+          method: "PATCH",
+          body: queryArg,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>(
+        {
+          query: () => ({ url: `/v1/me/export` }),
+          providesTags: ["export"],
+        },
+      ),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -157,6 +248,31 @@ export type IngestBankRatesApiArg = {
   skipDeviationCheck?: boolean;
   rows: BankRateInput[];
 };
+export type RegisterDeviceApiResponse =
+  /** status 201 Successful Response */ DeviceCredentials;
+export type RegisterDeviceApiArg = DeviceInput;
+export type UpdateDeviceApiResponse = unknown;
+export type UpdateDeviceApiArg = DeviceInput;
+export type RequestEmailCodeApiResponse = unknown;
+export type RequestEmailCodeApiArg = EmailCodeRequest;
+export type SignInWithEmailApiResponse =
+  /** status 200 Successful Response */ SignInResult;
+export type SignInWithEmailApiArg = EmailSignInRequest;
+export type SignInWithGoogleApiResponse =
+  /** status 200 Successful Response */ SignInResult;
+export type SignInWithGoogleApiArg = GoogleSignInRequest;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetProfileApiResponse = /** status 200 Successful Response */ User;
+export type GetProfileApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type UpdatePreferencesApiResponse =
+  /** status 200 Successful Response */ User;
+export type UpdatePreferencesApiArg = UserPreferences;
+export type ExportAccountApiResponse =
+  /** status 200 Successful Response */ AccountExport;
+export type ExportAccountApiArg = void;
 export type ConnectSocketApiResponse =
   /** status 200 Successful Response */ SocketEvents;
 export type ConnectSocketApiArg = void;
@@ -274,6 +390,69 @@ export type BankRateInput = {
   unitCount?: number;
   bankCode: string;
 };
+export type DeviceCredentials = {
+  deviceId: string;
+  deviceToken: string;
+};
+export type DevicePlatform = "ios" | "android";
+export type Language = "tr" | "en";
+export type DeviceInput = {
+  platform: DevicePlatform;
+  appVersion: string;
+  language: Language;
+};
+export type EmailCodeRequest = {
+  email: string;
+};
+export type Theme = "system" | "light" | "dark";
+export type UserRole = "user" | "owner" | "moderator";
+export type User = {
+  locale: Language;
+  theme: Theme;
+  id: string;
+  email: string;
+  role: UserRole;
+  birthDate: string | null;
+  consentAt: string | null;
+  createdAt: string;
+};
+export type SignInResult = {
+  sessionToken: string;
+  user: User;
+};
+export type SignUpInput = {
+  locale: Language;
+  theme: Theme;
+  birthDate: string;
+  hasReadPrivacyNotice: true;
+  hasConsented: true;
+};
+export type EmailSignInRequest = {
+  email: string;
+  code: string;
+  signUp?: SignUpInput | null;
+};
+export type GoogleSignInRequest = {
+  idToken: string;
+  signUp?: SignUpInput | null;
+};
+export type UserPreferences = {
+  locale: Language;
+  theme: Theme;
+};
+export type Device = {
+  platform: DevicePlatform;
+  appVersion: string;
+  language: Language;
+  id: string;
+  lastSeenAt: string;
+};
+export type AccountExport = {
+  exportedAt: string;
+  user: User;
+  googleSubject: string | null;
+  devices: Device[];
+};
 export type QuoteUpdate = {
   room: string;
   quotes: ShopQuote[];
@@ -295,5 +474,15 @@ export const {
   useListShopQuotesQuery,
   useIngestRatesMutation,
   useIngestBankRatesMutation,
+  useRegisterDeviceMutation,
+  useUpdateDeviceMutation,
+  useRequestEmailCodeMutation,
+  useSignInWithEmailMutation,
+  useSignInWithGoogleMutation,
+  useSignOutMutation,
+  useGetProfileQuery,
+  useDeleteAccountMutation,
+  useUpdatePreferencesMutation,
+  useExportAccountQuery,
   useConnectSocketQuery,
 } = injectedRtkApi;

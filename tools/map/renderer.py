@@ -49,7 +49,7 @@ def convert_to_pixels(geometry: BaseGeometry, tile: Tile) -> list[tuple[float, f
 def create_clip_box(tile: Tile) -> shapely.Polygon:
     left, top = ((index - CLIP_MARGIN_TILES) / 2**tile.zoom for index in (tile.x, tile.y))
     size = (1 + 2 * CLIP_MARGIN_TILES) / 2**tile.zoom
-    return shapely.box(left, top, left + size, top + size)
+    return shapely.Polygon.from_bounds(left, top, left + size, top + size)
 
 
 class TileRenderer:

@@ -10,7 +10,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from app.core.database import DATABASE_CONNECTION_ERRORS
-from app.core.localization import LocalizedText, get_request_language
+from app.core.localization import LocalizedText, read_language
 from app.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -73,7 +73,7 @@ class ServiceUnavailableError(ApiError):
 
 
 async def render_api_error(request: Request, error: ApiError) -> JSONResponse:
-    language = await get_request_language(request)
+    language = read_language(request)
     body = ErrorResponse(
         code=error.code,
         message=error.message.get_text(language),

@@ -1,8 +1,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Request
 
 
 class Language(StrEnum):
@@ -21,10 +20,7 @@ class LocalizedText:
         return self.en if language is Language.EN else self.tr
 
 
-async def get_request_language(request: Request) -> Language:
+def read_language(request: Request) -> Language:
     """Return English if it leads the `Accept-Language` header, otherwise Turkish."""
     accept_language = request.headers.get("accept-language", "")
     return Language.EN if accept_language.lower().startswith("en") else Language.TR
-
-
-RequestLanguage = Annotated[Language, Depends(get_request_language)]

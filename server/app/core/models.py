@@ -10,3 +10,13 @@ class JobRunRecord(SQLModel, table=True):
 
     job_name: str = Field(primary_key=True)
     started_at: datetime
+
+
+class RateLimitRecord(SQLModel, table=True):
+    """The requests counted for one key in its current window."""
+
+    __tablename__ = "rate_limit"
+
+    key: str = Field(primary_key=True)
+    request_count: int
+    expires_at: datetime

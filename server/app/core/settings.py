@@ -33,20 +33,25 @@ DatabaseUrl = Annotated[str, AfterValidator(validate_database_url)]
 StrongSecret = Annotated[SecretStr, AfterValidator(validate_secret)]
 
 
-class DatabaseSettings(BaseSettings):
-    """The subset of settings that migrations and operator commands need."""
-
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """The subset of settings that migrations and operator commands need."""
 
     database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):
+    session_secret: StrongSecret
     feed_key: StrongSecret
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     trusted_proxies: str = "127.0.0.1"
     redis_url: str | None = None
+    google_web_client_id: str | None = None
+    google_ios_client_id: str | None = None
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

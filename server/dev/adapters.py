@@ -1,0 +1,36 @@
+"""Stand-ins for the external services."""
+
+from dataclasses import dataclass, field
+
+from app.auth.email_sender import Email
+from app.auth.google import GoogleIdentity, InvalidGoogleTokenError
+from app.factory import Adapters
+
+TEST_TOKEN_PREFIX = "test-login:"
+
+
+class FakeEmailSender:
+    def __init__(self) -> None:
+        self.sent_emails: list[Email] = []
+
+    async def send_email(self, email: Email) -> None:
+        self.sent_emails.append(email)
+        print(f"Email to {email.recipient}: {email.subject}", flush=True)
+
+
+class FakeGoogleVerifier:
+    """Accepts the token `test-login:{email}`."""
+
+    async def verify_id_token(self, id_token: str) -> GoogleIdentity:
+        if not id_token.startswith(TEST_TOKEN_PREFIX):
+            raise InvalidGoogleTokenError
+        email = id_token.removeprefix(TEST_TOKEN_PREFIX)
+        return GoogleIdentity(
+            id_token, email, is_email_authoritative=email.endswith("@example.com")
+        )
+
+
+@dataclass(frozen=True)
+class FakeAdapters(Adapters):
+    email_sender: FakeEmailSender = field(default_factory=FakeEmailSender)
+    google_verifier: FakeGoogleVerifier = field(default_factory=FakeGoogleVerifier)
