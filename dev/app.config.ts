@@ -11,7 +11,11 @@ const config: ExpoConfig = {
   slug,
   scheme,
   version,
-  extra: { ...extra, apiPort: process.env.API_PORT ?? '8000' },
+  extra: {
+    ...extra,
+    operator: { name: 'Demo operator', address: 'Istanbul', email: 'privacy@example.com' },
+    apiPort: process.env.API_PORT ?? '8000',
+  },
 };
 
 export default config;

@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { BackgroundTasks } from './BackgroundTasks';
 import { ICON_FONT_ASSETS } from './components/Icon';
 import { ToastHost } from './components/Toast';
+import { CrashBoundary } from './modules/crashes/CrashBoundary';
 import { PreferencesProvider } from './modules/preferences/PreferencesProvider';
 import { AppNavigation } from './routes/AppNavigation';
 import { ServicesContext } from './services/ServicesContext';
@@ -30,11 +31,13 @@ export function App({ services }: { services: Services }): ReactElement | null {
           <KeyboardProvider>
             <StoreProvider>
               <PreferencesProvider>
-                <BackgroundTasks />
-                <BottomSheetModalProvider>
-                  <AppNavigation />
-                </BottomSheetModalProvider>
-                <ToastHost />
+                <CrashBoundary>
+                  <BackgroundTasks />
+                  <BottomSheetModalProvider>
+                    <AppNavigation />
+                  </BottomSheetModalProvider>
+                  <ToastHost />
+                </CrashBoundary>
               </PreferencesProvider>
             </StoreProvider>
           </KeyboardProvider>

@@ -1,6 +1,7 @@
 import { useListInstrumentsQuery, useListRatesQuery, useListShopsQuery } from './api/generated';
 import { useLiveConnection } from './modules/connection/useLiveConnection';
 import { usePositionRefresh } from './modules/location/usePositionRefresh';
+import { useSessionSync } from './modules/session/useSessionSync';
 import { useClockTicks } from './modules/time/useClockTicks';
 
 /** Runs what lasts as long as the app does. Renders nothing, so its updates re-render nothing. */
@@ -11,5 +12,6 @@ export function BackgroundTasks(): null {
   useLiveConnection();
   useClockTicks();
   usePositionRefresh();
+  useSessionSync();
   return null;
 }

@@ -1,13 +1,17 @@
 import './preview.css';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
 import { createSocketClient } from '../../src/api/socketClient';
 import { nativeNetwork } from '../../src/services/native/nativeNetwork';
 import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../apiUrl';
+import { consoleCrashReporter } from '../consoleCrashReporter';
+import { createTestLoginService, TEST_LOGINS } from '../testLogins';
 import { browserLocation } from './browserLocation';
 import { browserPermissions } from './browserPermissions';
+import { browserSharing } from './browserSharing';
 import { LeafletMapView } from './LeafletMapView';
 
 export async function createBrowserServices(): Promise<Services> {
@@ -23,5 +27,11 @@ export async function createBrowserServices(): Promise<Services> {
     location: browserLocation,
     linking: { openUrl: async (url) => window.open(url) },
     MapView: LeafletMapView,
+    sharing: browserSharing,
+    secureStorage: AsyncStorage,
+    crashReporter: consoleCrashReporter,
+    googleSignIn: createTestLoginService(async () =>
+      window.prompt(`Test logins: ${TEST_LOGINS.join(', ')}`, TEST_LOGINS[0]),
+    ),
   };
 }

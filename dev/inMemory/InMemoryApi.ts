@@ -1,8 +1,8 @@
 import { Hono } from 'hono';
 
-import type { ErrorResponse } from '../../src/api/generated';
+import type { DeviceCredentials, ErrorResponse } from '../../src/api/generated';
 import type { HttpService } from '../../src/services/types';
-import { createMarketFixtures, INSTRUMENTS } from './fixtures';
+import { createMarketFixtures, createSignInResult, INSTRUMENTS } from './fixtures';
 
 export interface RecordedRequest {
   /** For example `PUT /v1/push-token`. */
@@ -22,6 +22,7 @@ export class InMemoryApi implements HttpService {
   readonly baseUrl = 'https://api.test';
   readonly requests: RecordedRequest[] = [];
   fixtures = createMarketFixtures();
+  signInResult = createSignInResult();
   isReachable = true;
   /** Server time minus device time. */
   clockOffsetMs = 0;
@@ -30,6 +31,14 @@ export class InMemoryApi implements HttpService {
   private readonly router = new Hono()
     .basePath('/v1')
     .get('/instruments', ({ json }) => json(Object.values(INSTRUMENTS)))
+    .post('/devices', ({ json }) =>
+      json({ deviceId: 'device-1', deviceToken: 'device-token' } satisfies DeviceCredentials),
+    )
+    .put('/devices/current', ({ body }) => body(null, 204))
+    .on('POST', ['/auth/email-code', '/auth/sign-out'], ({ body }) => body(null, 204))
+    .on('POST', ['/auth/email-code/verify', '/auth/google'], ({ json }) => json(this.signInResult))
+    .on(['GET', 'PATCH'], '/me', ({ json }) => json(this.signInResult.user))
+    .delete('/me', ({ body }) => body(null, 204))
     .get('/rates', ({ json }) => json(this.fixtures.rates))
     .get('/shops', ({ json }) => json(this.fixtures.shops))
     .get('/instruments/:code/history', ({ json, req }) =>

@@ -7,6 +7,8 @@ import type {
   RatePoint,
   Shop,
   ShopQuote,
+  SignInResult,
+  User,
 } from '../../src/api/generated';
 
 /** A Friday, 12:30 in Istanbul. */
@@ -151,5 +153,23 @@ export function createMarketFixtures(): MarketFixtures {
       createBankRate(),
       createBankRate({ bankCode: 'TEB', bankName: 'TEB', buy: 33.8, sell: 34.5 }),
     ],
+  };
+}
+
+export function createSignInResult(overrides: Partial<User> = {}): SignInResult {
+  const createdAt = createTimestamp();
+  return {
+    sessionToken: 'session-token',
+    user: {
+      id: 'user-1',
+      email: 'user@example.com',
+      role: 'user',
+      locale: 'en',
+      theme: 'system',
+      birthDate: '1990-05-17',
+      consentAt: createdAt,
+      createdAt,
+      ...overrides,
+    },
   };
 }

@@ -1,10 +1,29 @@
 import Constants from 'expo-constants';
+import { Alert } from 'react-native';
 
 import { createNativeServices } from '../../src/services/native/createNativeServices';
 import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../apiUrl';
+import { consoleCrashReporter } from '../consoleCrashReporter';
+import { createTestLoginService, TEST_LOGINS } from '../testLogins';
 
+function chooseTestLogin(): Promise<string> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      'Test login',
+      undefined,
+      TEST_LOGINS.map((email) => ({ text: email, onPress: () => resolve(email) })),
+    );
+  });
+}
+
+/** The native services, except those that need credentials. */
 export function createPhoneServices(): Services {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return createNativeServices(getDevApiUrl(hostname));
+  const services = createNativeServices(getDevApiUrl(hostname));
+  return {
+    ...services,
+    crashReporter: services.crashReporter ?? consoleCrashReporter,
+    googleSignIn: createTestLoginService(chooseTestLogin),
+  };
 }

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import type { Language } from '../../src/i18n/language';
+
 const START_TIMEOUT_MS = 90_000;
 
 /** The real server behind its dev entry, on a PostgreSQL database of its own. */
@@ -50,6 +52,27 @@ export class DevServer {
   /** `acceptance` has fixed values and pauses the simulator; `demo` has 220 live shops. */
   async loadFixture(name: 'acceptance' | 'demo' | 'empty') {
     await this.sendRequest('POST', `/dev/fixtures/${name}`);
+  }
+
+  async getLatestEmailCode(): Promise<string> {
+    const [email] = await this.sendRequest('GET', '/dev/emails');
+    return email.subject.slice(-6);
+  }
+
+  async createSessionToken(email: string): Promise<string> {
+    const result = await this.sendRequest('POST', '/v1/auth/google', {
+      idToken: `test-login:${email}`,
+    });
+    return result.sessionToken;
+  }
+
+  async setUserLanguage(email: string, locale: Language) {
+    await this.sendRequest(
+      'PATCH',
+      '/v1/me',
+      { locale, theme: 'system' },
+      await this.createSessionToken(email),
+    );
   }
 
   async setRate(instrumentCode: string, buy: number, sell: number) {

@@ -14,12 +14,23 @@ export class Phone {
   constructor(
     readonly page: Page,
     private readonly server: DevServer,
-    language: Language = 'en',
+    private readonly language: Language = 'en',
   ) {
     this.t = createI18n(language).t;
   }
 
+  /** Opens the app as a guest who has passed the first-launch screens. */
   async openApp(path = '/') {
+    const onboarding = {
+      birthDate: '"1990-05-17"',
+      hasSeenWelcome: 'true',
+      _persist: '{"version":1}',
+    };
+    await this.seedStorage('state.onboarding', JSON.stringify(onboarding));
+    await this.openFreshInstall(path);
+  }
+
+  async openFreshInstall(path = '/') {
     await this.seedStorage('dev.apiUrl', this.server.url);
     await this.page.goto(path);
   }
@@ -50,7 +61,7 @@ export class Phone {
 
   async waitUntilPersisted(sliceName: string, text: string) {
     await this.page.waitForFunction(
-      (entry) => localStorage.getItem(`persist:${entry.sliceName}`)?.includes(entry.text),
+      (entry) => localStorage.getItem(`state.${entry.sliceName}`)?.includes(entry.text),
       { sliceName, text },
     );
   }
@@ -86,6 +97,23 @@ export class Phone {
     await this.page.mouse.move(x + width / 2, y + height / 2);
     await this.page.mouse.down();
     await this.page.mouse.move(x + width * 0.65, y + height / 2, { steps: 10 });
+  }
+
+  /** Completes the email and code screens, reading the code from the fake mailbox. */
+  async enterEmailCode(email: string) {
+    await this.fillField(this.t('signIn.email'), email);
+    await this.pressButton(this.t('signIn.sendCode'));
+    await this.getControl('textbox', this.t('signIn.code')).waitFor();
+    await this.fillField(this.t('signIn.code'), await this.server.getLatestEmailCode());
+  }
+
+  /** Opens the app and signs in from the More tab, where it ends. */
+  async signIn(email: string) {
+    await this.openApp('/more');
+    await this.pressButton(`${this.t('account.title')}, ${this.t('account.guest')}`);
+    await this.server.setUserLanguage(email, this.language);
+    await this.enterEmailCode(email);
+    await this.getControl('button', `${this.t('account.title')}, ${email}`).waitFor();
   }
 
   async chooseInstrument(name: string | RegExp) {

@@ -9,7 +9,7 @@ import {
 
 import type { Language } from '../i18n/language';
 import type { Services } from '../services/types';
-import { isTransientError } from './errors';
+import { getErrorResponse, isTransientError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -17,6 +17,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 export interface ApiContext {
   services: Services;
   getLanguage: () => Language;
+  getToken: (endpointName: string) => string | null;
 }
 
 /** The server answered with a status below 500. */
@@ -26,6 +27,9 @@ export const serverResponded = createAction<{ clockOffsetMs: number | null }>(
 
 /** A request timed out, could not be sent, or was answered with a 5xx status. */
 export const serverUnreachable = createAction('api/serverUnreachable');
+
+/** The server no longer accepts the bearer token in the payload. */
+export const tokenRejected = createAction<string>('api/tokenRejected');
 
 function calculateClockOffsetMs(response: Response | undefined): number | null {
   const dateHeader = response?.headers.get('date');
@@ -37,13 +41,15 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
   queryApi,
   extraOptions,
 ) => {
-  const { services, getLanguage } = queryApi.extra as ApiContext;
+  const { services, getLanguage, getToken } = queryApi.extra as ApiContext;
+  const token = getToken(queryApi.endpoint);
   const sendRequest = fetchBaseQuery({
     baseUrl: services.http.baseUrl,
     fetchFn: (request) => services.http.fetch(request as Request),
     timeout: REQUEST_TIMEOUT_MS,
     prepareHeaders(headers) {
       headers.set('accept-language', getLanguage());
+      if (token) headers.set('authorization', `Bearer ${token}`);
     },
   });
 
@@ -55,6 +61,8 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
       serverResponded({ clockOffsetMs: calculateClockOffsetMs(result.meta?.response) }),
     );
   }
+  if (token && getErrorResponse(result.error)?.code === 'unauthorized')
+    queryApi.dispatch(tokenRejected(token));
   return result;
 };
 

@@ -28,7 +28,7 @@ export function ScrollContent({ footer, onRefresh, children }: ScrollContentProp
         contentContainerStyle={[
           layout.gutter,
           layout.stack,
-          { paddingBottom: footer ? GAP : bottomInset },
+          { flexGrow: 1, paddingBottom: footer ? GAP : bottomInset },
         ]}
       >
         {children}

@@ -51,6 +51,22 @@ export interface LinkingService {
   openUrl: (url: string) => Promise<unknown>;
 }
 
+export interface SharingService {
+  shareText: (text: string) => Promise<unknown>;
+  shareJsonFile: (fileName: string, content: string) => Promise<void>;
+}
+
+export interface GoogleSignInService {
+  /** Resolves to null if the user cancels. */
+  requestIdToken: () => Promise<string | null>;
+}
+
+export interface CrashReporter {
+  setEnabled: (isEnabled: boolean) => Promise<void>;
+  /** Does nothing unless reporting is enabled. */
+  recordError: (error: Error) => Promise<void>;
+}
+
 export interface Services {
   http: HttpService;
   socket: SocketClient;
@@ -58,6 +74,12 @@ export interface Services {
   permissions: PermissionService;
   location: LocationService;
   linking: LinkingService;
+  sharing: SharingService;
+  secureStorage: KeyValueStorage;
+  /** Null in a build without the Firebase files. */
+  crashReporter: CrashReporter | null;
+  /** Null unless the build has the client ids of this platform. */
+  googleSignIn: GoogleSignInService | null;
   /** Null in an Android build without a Google Maps API key. */
   MapView: ComponentType<MapViewProps> | null;
 }

@@ -11,6 +11,8 @@ import {
 import type { ApiContext } from '../api/baseApi';
 import { api } from '../api/generated';
 import { addQuoteListeners } from '../modules/quotes/quoteListeners';
+import { addSessionListeners } from '../modules/session/sessionListeners';
+import { selectBearerToken } from '../modules/session/sessionSlice';
 import type { Services } from '../services/types';
 import { createRootReducer, type RootState } from './rootReducer';
 
@@ -23,14 +25,16 @@ export function createStore(services: Services): AppStore {
   const extraArgument: ApiContext = {
     services,
     getLanguage: () => store.getState().preferences.language,
+    getToken: (endpointName) => selectBearerToken(store.getState(), endpointName),
   };
   const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch, ApiContext>({
     extra: extraArgument,
   });
   addQuoteListeners(listenerMiddleware.startListening);
+  addSessionListeners(listenerMiddleware.startListening);
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(),
+    reducer: createRootReducer(services.secureStorage),
     // The two development checks walk every shop and quote on each market update.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

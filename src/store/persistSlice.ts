@@ -8,6 +8,8 @@ import {
 } from 'redux-persist';
 import { z } from 'zod';
 
+import type { KeyValueStorage } from '../services/types';
+
 export interface PersistOptions<State> extends Pick<PersistConfig<State>, 'transforms'> {
   /** The fields to store. A stored field that fails its schema returns to its initial value. */
   fields: { [Field in keyof State]?: z.ZodType<State[Field]> };
@@ -25,13 +27,16 @@ export interface PersistOptions<State> extends Pick<PersistConfig<State>, 'trans
 export function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
   { fields, version, migrations = {}, throttleMs, transforms }: PersistOptions<State>,
+  storage: KeyValueStorage = AsyncStorage,
 ): Reducer<State> {
   const schemasByField: Record<string, z.ZodType | undefined> = fields;
   const runMigrations = createMigrate(migrations);
 
   const config: PersistConfig<State> = {
     key: slice.name,
-    storage: AsyncStorage,
+    // The default prefix ends in a colon, which SecureStore does not allow in a key.
+    keyPrefix: 'state.',
+    storage,
     whitelist: Object.keys(fields),
     version,
     throttle: throttleMs,

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { InMemoryApi } from '../../dev/inMemory/InMemoryApi';
 import { ScriptedSocket } from '../../dev/inMemory/ScriptedSocket';
 import type { Services } from '../services/types';
@@ -19,6 +21,10 @@ export function createTestServices() {
     location: { getPosition: jest.fn().mockResolvedValue(GRAND_BAZAAR) },
     linking: { openUrl: jest.fn().mockResolvedValue(true) },
     MapView: FakeMapView,
+    sharing: { shareText: jest.fn().mockResolvedValue({}), shareJsonFile: jest.fn() },
+    secureStorage: AsyncStorage,
+    crashReporter: { setEnabled: jest.fn(), recordError: jest.fn() },
+    googleSignIn: { requestIdToken: jest.fn().mockResolvedValue('id-token') },
   } satisfies Services;
 }
 

@@ -26,6 +26,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+jest.mock('../services/buildConfig', () => ({
+  APP_VERSION: '1.0.0',
+  buildConfig: {
+    operator: { name: 'Test operator', address: 'Istanbul', email: 'privacy@example.com' },
+  },
+}));
+
 beforeEach(async () => {
   await AsyncStorage.clear();
   jest.useFakeTimers({ now: NOW });

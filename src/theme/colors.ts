@@ -1,5 +1,9 @@
 export type ColorScheme = 'light' | 'dark';
 
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
 const lightColors = {
   background: '#F7F7F8',
   surface: '#FFFFFF',

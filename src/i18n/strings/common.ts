@@ -14,6 +14,9 @@ export default defineStrings({
     openSettings: 'Open settings',
     loadErrorTitle: 'We couldn’t load this',
     connectionError: 'Check your connection and try again.',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Rayiç ran into a problem. Your alarms and settings are safe.',
+    restart: 'Start again',
     unexpectedError: 'Something went wrong. Please try again.',
   },
   tr: {
@@ -29,6 +32,9 @@ export default defineStrings({
     openSettings: 'Ayarları aç',
     loadErrorTitle: 'Bilgiler yüklenemedi',
     connectionError: 'Bağlantınızı kontrol edip tekrar deneyin.',
+    crashTitle: 'Bir şeyler ters gitti',
+    crashMessage: 'Rayiç beklenmedik bir sorunla karşılaştı. Alarmlarınız ve ayarlarınız güvende.',
+    restart: 'Yeniden başlat',
     unexpectedError: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   },
 });

@@ -1,3 +1,4 @@
+export { default as account } from './account';
 export { default as banks } from './banks';
 export { default as common } from './common';
 export { default as connection } from './connection';
@@ -8,6 +9,11 @@ export { default as location } from './location';
 export { default as map } from './map';
 export { default as market } from './market';
 export { default as more } from './more';
+export { default as onboarding } from './onboarding';
+export { default as privacy } from './privacy';
+export { default as privacyNotice } from './privacyNotice';
 export { default as shop } from './shop';
+export { default as signIn } from './signIn';
 export { default as tabs } from './tabs';
+export { default as terms } from './terms';
 export { default as time } from './time';

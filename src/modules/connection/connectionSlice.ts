@@ -47,3 +47,8 @@ export function selectConnectionStatus({ connection }: RootState): ConnectionSta
 export function useIsOffline(): boolean {
   return useAppSelector((state) => selectConnectionStatus(state) === 'offline');
 }
+
+/** Not the negation of `useIsOffline`: both are false while the socket is connecting. */
+export function useIsOnline(): boolean {
+  return useAppSelector((state) => selectConnectionStatus(state) === 'online');
+}

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Shop } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { layout, MIN_TOUCH_SIZE } from '../../theme/layout';
 
 /** The shop's name above `children`, as a link to its detail screen. */
 export function ShopLink({ shop, children }: PropsWithChildren<{ shop: Shop }>): ReactElement {
@@ -17,10 +17,12 @@ export function ShopLink({ shop, children }: PropsWithChildren<{ shop: Shop }>):
       onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
       style={styles.link}
     >
-      <AppText variant="heading">
-        {shop.name}&nbsp;
+      <View style={layout.tightRow}>
+        <AppText variant="heading" style={layout.shrink}>
+          {shop.name}
+        </AppText>
         <Icon name="chevron-forward" size={14} color="textSecondary" />
-      </AppText>
+      </View>
       {children}
     </Touchable>
   );

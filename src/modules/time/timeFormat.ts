@@ -44,3 +44,7 @@ export function formatAge(timestamp: string, now: number, t: TFunction): string 
   if (hourCount < 24) return t('time.hoursAgo', { count: hourCount });
   return t('time.daysAgo', { count: Math.floor(hourCount / 24) });
 }
+
+export function formatLongDate(timestamp: Timestamp, language: Language): string {
+  return formatIstanbulTime(timestamp, 'd MMMM yyyy', language);
+}

@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
+import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Wordmark } from '../../components/Wordmark';
+import { useUser } from '../../modules/session/sessionSlice';
+import { APP_VERSION } from '../../services/buildConfig';
 import { GAP } from '../../theme/layout';
 import { LanguageRow, ThemeRow } from './components/PreferenceRows';
 import { ToolTile } from './components/ToolTile';
@@ -15,6 +19,7 @@ import { ToolTile } from './components/ToolTile';
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useUser();
   return (
     <Screen title={<Wordmark />} leading={null}>
       <ScrollContent>
@@ -34,9 +39,21 @@ export function MoreScreen(): ReactElement {
         </View>
         <SectionHeader icon="settings" title={t('more.settings')} />
         <RowGroup>
+          <MenuRow
+            icon="person-outline"
+            label={t('account.title')}
+            value={user?.email ?? t('account.guest')}
+            onPress={() => navigation.navigate(user ? 'Account' : 'SignIn')}
+          />
           <LanguageRow />
           <ThemeRow />
+          <MenuRow
+            icon="shield-checkmark-outline"
+            label={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </RowGroup>
+        <Caption align="center">{t('more.version', { version: APP_VERSION })}</Caption>
       </ScrollContent>
     </Screen>
   );

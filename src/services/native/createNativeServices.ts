@@ -4,10 +4,14 @@ import { Platform } from 'react-native';
 import { createSocketClient } from '../../api/socketClient';
 import { buildConfig } from '../buildConfig';
 import type { Services } from '../types';
+import { createNativeGoogleSignIn } from './createNativeGoogleSignIn';
+import { nativeCrashReporter } from './nativeCrashReporter';
 import { nativeLocation } from './nativeLocation';
 import { NativeMapView } from './NativeMapView';
 import { nativeNetwork } from './nativeNetwork';
 import { nativePermissions } from './nativePermissions';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSharing } from './nativeSharing';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
@@ -17,6 +21,10 @@ export function createNativeServices(apiUrl: string): Services {
     permissions: nativePermissions,
     location: nativeLocation,
     linking: { openUrl: openURL },
+    sharing: nativeSharing,
+    secureStorage: nativeSecureStorage,
+    crashReporter: buildConfig.hasFirebase ? nativeCrashReporter : null,
+    googleSignIn: createNativeGoogleSignIn(buildConfig),
     // Google's map view crashes without an API key, even when it shows only bundled tiles.
     MapView: Platform.OS === 'ios' || buildConfig.hasAndroidMapKey ? NativeMapView : null,
   };

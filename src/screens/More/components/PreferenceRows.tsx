@@ -7,12 +7,9 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import type { SingleChoiceProps } from '../../../components/SegmentedControl';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/language';
 import { useLanguage } from '../../../i18n/useLanguage';
-import {
-  languageChanged,
-  THEME_PREFERENCES,
-  themeChanged,
-} from '../../../modules/preferences/preferencesSlice';
+import { languageChanged, themeChanged } from '../../../modules/preferences/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { THEME_PREFERENCES } from '../../../theme/colors';
 
 interface ChoiceRowProps<Value extends string> extends SingleChoiceProps<Value> {
   icon: IconName;
