@@ -6,11 +6,13 @@ from starlette.types import Lifespan
 
 from app.account import deletion_page
 from app.account.router import router as account_router
+from app.alarms.router import router as alarms_router
 from app.auth.router import router as devices_router
 from app.core import health
 from app.core.errors import ErrorResponse, register_error_handlers
 from app.ingestion.router import router as ingestion_router
 from app.market.router import router as market_router
+from app.push.router import router as push_router
 from app.shops.router import router as shops_router
 
 MAX_BODY_BYTES = 256 * 1024
@@ -23,6 +25,8 @@ ROUTERS = (
     ingestion_router,
     devices_router,
     account_router,
+    alarms_router,
+    push_router,
     deletion_page.router,
 )
 

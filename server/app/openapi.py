@@ -5,6 +5,7 @@ from typing import Any
 
 from pydantic import Field
 
+from app.alarms.schemas import Alarm
 from app.api import create_api
 from app.core.schemas import ApiModel
 from app.market.schemas import MarketRate
@@ -16,6 +17,7 @@ class SocketEvents(ApiModel):
 
     rate_update: list[MarketRate] = Field(alias="rate:update")
     quote_update: QuoteUpdate = Field(alias="quote:update")
+    alarm_sync: Alarm = Field(alias="alarm:sync")
 
 
 def create_openapi_document() -> dict[str, Any]:

@@ -14,7 +14,7 @@ from app.core.database import Database, RequestSession
 from app.core.schemas import ApiModel
 from app.ingestion.schemas import MarketRateInput
 from app.ingestion.service import ingest_rates
-from dev.adapters import FakeAdapters
+from dev.adapters import FakeAdapters, SentPush
 from dev.fixtures import FixtureName, load_fixture
 from dev.simulator import SIMULATOR_INTERVAL_SECONDS, MarketSimulator
 
@@ -48,6 +48,11 @@ def create_dev_router(app: FastAPI, adapters: FakeAdapters) -> APIRouter:
         """Newest first."""
         return adapters.email_sender.sent_emails[::-1]
 
+    @router.get("/pushes")
+    async def list_pushes() -> list[SentPush]:
+        """Newest first."""
+        return adapters.push_sender.sent_pushes[::-1]
+
     @router.post("/simulator", status_code=HTTPStatus.NO_CONTENT)
     async def control_simulator(session: RequestSession, command: SimulatorCommand) -> None:
         await simulator.set_paused(command.paused)
@@ -63,6 +68,7 @@ def create_dev_router(app: FastAPI, adapters: FakeAdapters) -> APIRouter:
             await load_fixture(session, name)
         app.state.response_cache.clear_entries()
         adapters.email_sender.sent_emails.clear()
+        adapters.push_sender.sent_pushes.clear()
         await simulator.set_paused(name is not FixtureName.DEMO)
 
     return router

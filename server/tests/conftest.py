@@ -1,5 +1,6 @@
 import asyncio
 import socket
+from datetime import timedelta
 
 import httpx
 import pytest
@@ -7,13 +8,17 @@ import time_machine
 import uvicorn
 
 from app.factory import create_app
+from app.push.worker import PushWorker
 from dev.adapters import FakeAdapters
 from dev.database import (
     create_temporary_database,
     delete_all_data,
 )
 from dev.settings import DevSettings
+from tests.support.accounts import register_guest
+from tests.support.alarms import put_push_token
 from tests.support.clock import NOW
+from tests.support.factories import create_rate_row
 from tests.support.sockets import SocketClient
 
 
@@ -113,3 +118,33 @@ async def connect_socket(app, monkeypatch):
         await socket_client.disconnect()
     server.should_exit = True
     await server_task
+
+
+@pytest.fixture
+async def guest_headers(client):
+    """A guest's device that has a push token."""
+    headers = await register_guest(client)
+    await put_push_token(client, headers)
+    return headers
+
+
+@pytest.fixture
+def set_price(ingest_rates, clock):
+    """Ingests a rate whose buy and sell both equal `price`, `delay` after the previous one."""
+
+    async def ingest_price(price, code="GRAM_GOLD", delay=timedelta(seconds=1)):
+        clock.shift(delay)
+        await ingest_rates(create_rate_row(code, price, price))
+
+    return ingest_price
+
+
+@pytest.fixture
+def deliver_pushes(database, adapters):
+    """Runs a new worker over the outbox and returns every push sent so far."""
+
+    async def run_worker():
+        await PushWorker(database, adapters.push_sender).deliver_due_pushes()
+        return adapters.push_sender.sent_pushes
+
+    return run_worker

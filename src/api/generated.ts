@@ -9,6 +9,7 @@ export const addTagTypes = [
   "profile",
   "account",
   "export",
+  "push",
   "socket",
 ] as const;
 const injectedRtkApi = api
@@ -195,6 +196,54 @@ const injectedRtkApi = api
           providesTags: ["export"],
         },
       ),
+      listAlarms: build.query<ListAlarmsApiResponse, ListAlarmsApiArg>({
+        query: () => ({ url: `/v1/alarms` }),
+        providesTags: [],
+      }),
+      saveAlarm: build.mutation<SaveAlarmApiResponse, SaveAlarmApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/alarms/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.alarmInput,
+        }),
+        invalidatesTags: [],
+      }),
+      listSpikeSubscriptions: build.query<
+        ListSpikeSubscriptionsApiResponse,
+        ListSpikeSubscriptionsApiArg
+      >({
+        query: () => ({ url: `/v1/spike-subscriptions` }),
+        providesTags: [],
+      }),
+      saveSpikeSubscription: build.mutation<
+        SaveSpikeSubscriptionApiResponse,
+        SaveSpikeSubscriptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/spike-subscriptions/${encodeURIComponent(String(queryArg.code))}`,
+          method: "PUT",
+          body: queryArg.spikeSubscriptionInput,
+        }),
+        invalidatesTags: [],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/push-token`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["push"],
+      }),
+      deletePushToken: build.mutation<
+        DeletePushTokenApiResponse,
+        DeletePushTokenApiArg
+      >({
+        query: () => ({ url: `/v1/push-token`, method: "DELETE" }),
+        invalidatesTags: ["push"],
+      }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -273,6 +322,27 @@ export type UpdatePreferencesApiArg = UserPreferences;
 export type ExportAccountApiResponse =
   /** status 200 Successful Response */ AccountExport;
 export type ExportAccountApiArg = void;
+export type ListAlarmsApiResponse =
+  /** status 200 Successful Response */ Alarm[];
+export type ListAlarmsApiArg = void;
+export type SaveAlarmApiResponse = /** status 200 Successful Response */ Alarm;
+export type SaveAlarmApiArg = {
+  id: string;
+  alarmInput: AlarmInput;
+};
+export type ListSpikeSubscriptionsApiResponse =
+  /** status 200 Successful Response */ SpikeSubscription[];
+export type ListSpikeSubscriptionsApiArg = void;
+export type SaveSpikeSubscriptionApiResponse =
+  /** status 200 Successful Response */ SpikeSubscription;
+export type SaveSpikeSubscriptionApiArg = {
+  code: string;
+  spikeSubscriptionInput: SpikeSubscriptionInput;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = PushToken;
+export type DeletePushTokenApiResponse = unknown;
+export type DeletePushTokenApiArg = void;
 export type ConnectSocketApiResponse =
   /** status 200 Successful Response */ SocketEvents;
 export type ConnectSocketApiArg = void;
@@ -419,6 +489,8 @@ export type User = {
 export type SignInResult = {
   sessionToken: string;
   user: User;
+  /** Guest alarms that were paused because of the limit. */
+  pausedAlarmCount: number;
 };
 export type SignUpInput = {
   locale: Language;
@@ -447,11 +519,50 @@ export type Device = {
   id: string;
   lastSeenAt: string;
 };
+export type PushEnvironment = "production" | "sandbox";
+export type PushToken = {
+  token: string;
+  platform: DevicePlatform;
+  environment: PushEnvironment;
+};
+export type PriceSide = "buy" | "sell";
+export type AlarmDirection = "above" | "below";
+export type AlarmState = "active" | "triggered" | "paused" | "deleted";
+export type Alarm = {
+  instrumentCode: string;
+  side: PriceSide;
+  direction: AlarmDirection;
+  target: number;
+  state: AlarmState;
+  /** Server time of the edit. */
+  updatedAt: string;
+  id: string;
+  triggeredAt: string | null;
+};
+export type SpikeSubscription = {
+  enabled: boolean;
+  instrumentCode: string;
+};
 export type AccountExport = {
   exportedAt: string;
   user: User;
   googleSubject: string | null;
   devices: Device[];
+  pushTokens: PushToken[];
+  alarms: Alarm[];
+  spikeSubscriptions: SpikeSubscription[];
+};
+export type AlarmInput = {
+  instrumentCode: string;
+  side: PriceSide;
+  direction: AlarmDirection;
+  target: number;
+  state: AlarmState;
+  /** Server time of the edit. */
+  updatedAt: string;
+};
+export type SpikeSubscriptionInput = {
+  enabled: boolean;
 };
 export type QuoteUpdate = {
   room: string;
@@ -460,6 +571,7 @@ export type QuoteUpdate = {
 export type SocketEvents = {
   "rate:update": MarketRate[];
   "quote:update": QuoteUpdate;
+  "alarm:sync": Alarm;
 };
 export const {
   useGetHealthQuery,
@@ -484,5 +596,11 @@ export const {
   useDeleteAccountMutation,
   useUpdatePreferencesMutation,
   useExportAccountQuery,
+  useListAlarmsQuery,
+  useSaveAlarmMutation,
+  useListSpikeSubscriptionsQuery,
+  useSaveSpikeSubscriptionMutation,
+  useRegisterPushTokenMutation,
+  useDeletePushTokenMutation,
   useConnectSocketQuery,
 } = injectedRtkApi;

@@ -2,8 +2,10 @@ from datetime import datetime
 
 from pydantic import Field
 
+from app.alarms.schemas import Alarm, SpikeSubscription
 from app.auth.schemas import Device, EmailAddress, EmailCode, SignUpInput, User
 from app.core.schemas import ApiModel
+from app.push.schemas import PushToken
 
 
 class EmailCodeRequest(ApiModel):
@@ -23,6 +25,9 @@ class GoogleSignInRequest(ApiModel):
 class SignInResult(ApiModel):
     session_token: str
     user: User
+    paused_alarm_count: int = Field(
+        description="Guest alarms that were paused because of the limit."
+    )
 
 
 class AccountExport(ApiModel):
@@ -30,3 +35,6 @@ class AccountExport(ApiModel):
     user: User
     google_subject: str | None
     devices: list[Device]
+    push_tokens: list[PushToken]
+    alarms: list[Alarm]
+    spike_subscriptions: list[SpikeSubscription]

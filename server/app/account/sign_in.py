@@ -6,6 +6,7 @@ from pydantic import SecretStr
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.account.schemas import SignInResult
+from app.alarms.ownership import move_guest_data
 from app.auth.google import GoogleIdentity
 from app.auth.models import UserRecord
 from app.auth.schemas import SignUpInput, User
@@ -67,4 +68,5 @@ async def sign_in_user(
     return SignInResult(
         session_token=await create_session_token(session, secret, user.id, device_id),
         user=User.model_validate(user),
+        paused_alarm_count=await move_guest_data(session, device_id, user.id) if device_id else 0,
     )

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import SecretStr
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import DeviceRecord, UserSessionRecord
@@ -27,6 +27,13 @@ class Caller:
     device_id: UUID | None
     user_id: UUID | None = None
     session_id: UUID | None = None
+
+    @property
+    def owner_id(self) -> UUID:
+        """Scopes the caller's rows: the user's id when signed in, otherwise the device's."""
+        owner_id = self.user_id or self.device_id
+        assert owner_id, "Caller has neither user_id nor device_id"
+        return owner_id
 
 
 @dataclass(frozen=True)
@@ -65,7 +72,9 @@ async def authenticate_token(session: AsyncSession, secret: SecretStr, token: st
         raise UnauthorizedError
     now = get_current_time()
     if now - user_session.last_used_at > LAST_USE_RESOLUTION:
-        user_session.last_used_at = now
+        await session.exec(
+            update(UserSessionRecord).filter_by(id=subject_id).values(last_used_at=now)
+        )
     return Caller(user_session.device_id, user_session.user_id, user_session.id)
 
 

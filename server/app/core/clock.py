@@ -4,6 +4,11 @@ from datetime import UTC, date, datetime, timedelta, timezone
 ISTANBUL_TIMEZONE = timezone(timedelta(hours=3))
 
 
+# How far ahead of the server's clock a timestamp from a feed or a phone may be.
+MAX_CLOCK_SKEW = timedelta(seconds=60)
+MIN_TIMESTAMP = datetime(2000, 1, 1, tzinfo=UTC)
+
+
 def get_current_time() -> datetime:
     return datetime.now(UTC)
 

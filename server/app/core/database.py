@@ -1,10 +1,10 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 import asyncpg
 from fastapi import Depends, Request
-from sqlalchemy import exc, func, make_url
+from sqlalchemy import Result, TextClause, exc, func, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -50,6 +50,13 @@ class Database:
         async with AsyncSession(self.engine, expire_on_commit=False) as session, session.begin():
             yield session
         await self.event_bus.dispatch_pending_events(session)
+
+
+async def execute_sql(
+    session: AsyncSession, statement: TextClause, **parameters: object
+) -> Result[*tuple[Any, ...]]:
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
 
 
 async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:

@@ -3,7 +3,7 @@
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
-from pydantic import AfterValidator, SecretStr, ValidationError
+from pydantic import AfterValidator, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -52,6 +52,8 @@ class Settings(DatabaseSettings):
     redis_url: str | None = None
     google_web_client_id: str | None = None
     google_ios_client_id: str | None = None
+    apns_key_file: FilePath | None = None
+    fcm_service_account_file: FilePath | None = None
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

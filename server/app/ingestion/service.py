@@ -1,4 +1,4 @@
-"""One update from the feed: validate, store and publish."""
+"""One update from the feed: validate, store, evaluate alarms and spikes, and publish."""
 
 from collections.abc import Sequence
 from decimal import Decimal
@@ -6,6 +6,8 @@ from decimal import Decimal
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.alarms.evaluation import evaluate_alarms
+from app.alarms.spikes import detect_spikes
 from app.core.clock import get_istanbul_date
 from app.core.database import acquire_advisory_lock
 from app.core.events import publish_after_commit
@@ -25,6 +27,7 @@ from app.market.models import BankRateRecord, BankRecord, MarketRateRecord
 from app.market.prices import calculate_mid
 from app.market.realtime import RatesChanged
 from app.market.schemas import MarketRate, RatePoint
+from app.market.service import list_instruments
 
 
 def derive_prev_close(rate: UnitRate, stored_rate: MarketRateRecord | None) -> Decimal:
@@ -48,6 +51,9 @@ async def apply_market_update(session: AsyncSession, rates: list[MarketRate]) ->
     ]
     await store_rate_points(session, points)
     publish_after_commit(session, RatesChanged(rates))
+    instruments = {instrument.code: instrument for instrument in await list_instruments(session)}
+    await evaluate_alarms(session, rates, instruments)
+    await detect_spikes(session, points, instruments)
 
 
 async def ingest_rates(

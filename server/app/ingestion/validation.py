@@ -1,16 +1,14 @@
 """Per-row rules that market rates and bank rates share."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Protocol
 
+from app.core.clock import MAX_CLOCK_SKEW, MIN_TIMESTAMP
 from app.ingestion.models import RejectionReason
 from app.ingestion.schemas import RateInput, RowRejectedError
 from app.market.prices import MAX_PRICE, STORED_PRICE_DECIMALS, round_decimal
-
-MAX_CLOCK_SKEW = timedelta(seconds=60)
-MIN_TIMESTAMP = datetime(2000, 1, 1, tzinfo=UTC)
 
 
 class StoredRate(Protocol):

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
+from app.core.database import execute_sql
 from app.market.models import RatePointRecord
 from app.market.schemas import HistoryRange, RatePoint
 from app.market.service import get_instrument
@@ -75,10 +76,13 @@ async def list_rate_points(
     instrument = await get_instrument(session, instrument_code)
     duration, step = SAMPLING_BY_RANGE[history_range]
     now = get_current_time()
-    connection = await session.connection()
-    rows = await connection.execute(
+    rows = await execute_sql(
+        session,
         SAMPLE_POINTS_SQL,
-        {"instrument_code": instrument.code, "start": now - duration, "now": now, "step": step},
+        instrument_code=instrument.code,
+        start=now - duration,
+        now=now,
+        step=step,
     )
     return [RatePoint.model_validate(row) for row in rows]
 
@@ -97,8 +101,5 @@ async def store_rate_points(session: AsyncSession, points: Sequence[RatePoint]) 
 async def downsample_history(session: AsyncSession) -> None:
     """Keep only the last point of each bucket of `RETENTION_TIERS`."""
     now = get_current_time()
-    connection = await session.connection()
     for duration, step in RETENTION_TIERS:
-        await connection.execute(
-            DELETE_SUPERSEDED_POINTS_SQL, {"cutoff": now - duration, "step": step}
-        )
+        await execute_sql(session, DELETE_SUPERSEDED_POINTS_SQL, cutoff=now - duration, step=step)

@@ -2,6 +2,7 @@
 
 from decimal import ROUND_HALF_UP, Decimal
 
+from app.core.localization import LocalizedText, format_number
 from app.market.models import InstrumentKind
 
 MAX_PRICE = Decimal(1_000_000_000)
@@ -15,6 +16,10 @@ def round_decimal(value: Decimal, decimal_count: int) -> Decimal:
 
 def round_to_displayed_price(price: Decimal, kind: InstrumentKind) -> Decimal:
     return round_decimal(price, DISPLAYED_PRICE_DECIMALS[kind])
+
+
+def format_price(price: Decimal, kind: InstrumentKind) -> LocalizedText:
+    return format_number(round_to_displayed_price(price, kind), DISPLAYED_PRICE_DECIMALS[kind])
 
 
 def calculate_mid(buy: Decimal, sell: Decimal) -> Decimal:

@@ -1,15 +1,20 @@
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Self
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
+from app.core.localization import LocalizedText
 from app.core.schemas import ApiModel, JsonDecimal
 from app.market.models import InstrumentKind, InstrumentUnit, MarketRateRecord
-from app.market.prices import calculate_change_pct, round_decimal
+from app.market.prices import MAX_PRICE, calculate_change_pct, round_decimal
 
 # An instrument code or a bank code, in either letter case.
 CatalogueCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z0-9_]{1,32}$")]
+
+
+PriceInput = Annotated[JsonDecimal, Field(ge=Decimal("0.0001"), le=MAX_PRICE)]
 
 
 class Instrument(ApiModel):
@@ -21,6 +26,10 @@ class Instrument(ApiModel):
     order: int
     weight_grams: float | None
     karat: int | None
+
+    @property
+    def name(self) -> LocalizedText:
+        return LocalizedText(tr=self.name_tr, en=self.name_en)
 
 
 class MarketRate(ApiModel):
