@@ -1,6 +1,8 @@
 import { useListInstrumentsQuery, useListRatesQuery, useListShopsQuery } from './api/generated';
+import { useAlarmSync } from './modules/alarms/useAlarmSync';
 import { useLiveConnection } from './modules/connection/useLiveConnection';
 import { usePositionRefresh } from './modules/location/usePositionRefresh';
+import { usePushRegistration } from './modules/push/usePushRegistration';
 import { useSessionSync } from './modules/session/useSessionSync';
 import { useClockTicks } from './modules/time/useClockTicks';
 
@@ -13,5 +15,7 @@ export function BackgroundTasks(): null {
   useClockTicks();
   usePositionRefresh();
   useSessionSync();
+  useAlarmSync();
+  usePushRegistration();
   return null;
 }

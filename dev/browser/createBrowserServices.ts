@@ -2,12 +2,14 @@ import './preview.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { TextInput } from 'react-native';
 
 import { createSocketClient } from '../../src/api/socketClient';
 import { nativeNetwork } from '../../src/services/native/nativeNetwork';
 import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../apiUrl';
 import { consoleCrashReporter } from '../consoleCrashReporter';
+import { getFakePushToken } from '../fakePushToken';
 import { createTestLoginService, TEST_LOGINS } from '../testLogins';
 import { browserLocation } from './browserLocation';
 import { browserPermissions } from './browserPermissions';
@@ -16,6 +18,9 @@ import { LeafletMapView } from './LeafletMapView';
 
 export async function createBrowserServices(): Promise<Services> {
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+
+  // BottomSheetTextInput calls this method, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   // End-to-end tests run one server per worker and store its address.
   const apiUrl = localStorage.getItem('dev.apiUrl') ?? getDevApiUrl(window.location.hostname);
@@ -28,6 +33,11 @@ export async function createBrowserServices(): Promise<Services> {
     linking: { openUrl: async (url) => window.open(url) },
     MapView: LeafletMapView,
     sharing: browserSharing,
+    push: {
+      createChannel: async () => {},
+      getToken: getFakePushToken,
+      addListeners: () => () => {},
+    },
     secureStorage: AsyncStorage,
     crashReporter: consoleCrashReporter,
     googleSignIn: createTestLoginService(async () =>

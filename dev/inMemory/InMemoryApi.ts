@@ -1,8 +1,13 @@
 import { Hono } from 'hono';
 
-import type { DeviceCredentials, ErrorResponse } from '../../src/api/generated';
+import type {
+  Alarm,
+  DeviceCredentials,
+  ErrorResponse,
+  SpikeSubscription,
+} from '../../src/api/generated';
 import type { HttpService } from '../../src/services/types';
-import { createMarketFixtures, createSignInResult, INSTRUMENTS } from './fixtures';
+import { createApiFixtures, createSignInResult, INSTRUMENTS } from './fixtures';
 
 export interface RecordedRequest {
   /** For example `PUT /v1/push-token`. */
@@ -21,7 +26,7 @@ export function createErrorResponse(status: number, error: ErrorResponse): Respo
 export class InMemoryApi implements HttpService {
   readonly baseUrl = 'https://api.test';
   readonly requests: RecordedRequest[] = [];
-  fixtures = createMarketFixtures();
+  fixtures = createApiFixtures();
   signInResult = createSignInResult();
   isReachable = true;
   /** Server time minus device time. */
@@ -39,6 +44,22 @@ export class InMemoryApi implements HttpService {
     .on('POST', ['/auth/email-code/verify', '/auth/google'], ({ json }) => json(this.signInResult))
     .on(['GET', 'PATCH'], '/me', ({ json }) => json(this.signInResult.user))
     .delete('/me', ({ body }) => body(null, 204))
+    .on(['PUT', 'DELETE'], '/push-token', ({ body }) => body(null, 204))
+    .get('/alarms', ({ json }) => json(this.fixtures.alarms))
+    .put('/alarms/:id', async ({ json, req }) => {
+      const alarm: Alarm = { ...(await req.json()), triggeredAt: null, id: req.param('id') };
+      this.fixtures.alarms = [...this.fixtures.alarms.filter(({ id }) => id !== alarm.id), alarm];
+      return json(alarm);
+    })
+    .get('/spike-subscriptions', ({ json }) => json(this.fixtures.spikeSubscriptions))
+    .put('/spike-subscriptions/:code', async ({ json, req }) => {
+      const subscription: SpikeSubscription = {
+        ...(await req.json()),
+        instrumentCode: req.param('code'),
+      };
+      this.fixtures.spikeSubscriptions.push(subscription);
+      return json(subscription);
+    })
     .get('/rates', ({ json }) => json(this.fixtures.rates))
     .get('/shops', ({ json }) => json(this.fixtures.shops))
     .get('/instruments/:code/history', ({ json, req }) =>
@@ -75,7 +96,7 @@ export class InMemoryApi implements HttpService {
     const recordedRequest = {
       route,
       headers: request.headers,
-      body: isJson ? await request.json() : undefined,
+      body: isJson ? await request.clone().json() : undefined,
     };
     this.requests.push(recordedRequest);
 

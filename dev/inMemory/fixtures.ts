@@ -1,4 +1,5 @@
 import type {
+  Alarm,
   BankRate,
   DayHours,
   Instrument,
@@ -8,6 +9,7 @@ import type {
   Shop,
   ShopQuote,
   SignInResult,
+  SpikeSubscription,
   User,
 } from '../../src/api/generated';
 
@@ -96,12 +98,14 @@ export function createQuote(overrides: Partial<ShopQuote> = {}): ShopQuote {
   };
 }
 
-export interface MarketFixtures {
+export interface ApiFixtures {
   rates: MarketRate[];
   history: RatePoint[];
   shops: Shop[];
   quotes: ShopQuote[];
   bankRates: BankRate[];
+  alarms: Alarm[];
+  spikeSubscriptions: SpikeSubscription[];
 }
 
 export function createBankRate(overrides: Partial<BankRate> = {}): BankRate {
@@ -116,7 +120,7 @@ export function createBankRate(overrides: Partial<BankRate> = {}): BankRate {
   };
 }
 
-export function createMarketFixtures(): MarketFixtures {
+export function createApiFixtures(): ApiFixtures {
   return {
     rates: [
       createRate(),
@@ -149,6 +153,8 @@ export function createMarketFixtures(): MarketFixtures {
       createQuote({ instrumentCode: 'QUARTER_GOLD', buy: 4827, sell: 4899 }),
       createQuote({ instrumentCode: 'BRACELET_22K', buy: 2740, sell: 2810 }),
     ],
+    alarms: [],
+    spikeSubscriptions: [],
     bankRates: [
       createBankRate(),
       createBankRate({ bankCode: 'TEB', bankName: 'TEB', buy: 33.8, sell: 34.5 }),
@@ -160,6 +166,7 @@ export function createSignInResult(overrides: Partial<User> = {}): SignInResult 
   const createdAt = createTimestamp();
   return {
     sessionToken: 'session-token',
+    pausedAlarmCount: 0,
     user: {
       id: 'user-1',
       email: 'user@example.com',
@@ -171,5 +178,19 @@ export function createSignInResult(overrides: Partial<User> = {}): SignInResult 
       createdAt,
       ...overrides,
     },
+  };
+}
+
+export function createAlarm(overrides: Partial<Alarm> = {}): Alarm {
+  return {
+    id: 'alarm-1',
+    instrumentCode: 'GRAM_GOLD',
+    side: 'sell',
+    direction: 'above',
+    target: 3000,
+    state: 'active',
+    triggeredAt: null,
+    updatedAt: createTimestamp(60),
+    ...overrides,
   };
 }

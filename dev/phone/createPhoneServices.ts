@@ -5,6 +5,7 @@ import { createNativeServices } from '../../src/services/native/createNativeServ
 import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../apiUrl';
 import { consoleCrashReporter } from '../consoleCrashReporter';
+import { getFakePushToken } from '../fakePushToken';
 import { createTestLoginService, TEST_LOGINS } from '../testLogins';
 
 function chooseTestLogin(): Promise<string> {
@@ -24,6 +25,7 @@ export function createPhoneServices(): Services {
   return {
     ...services,
     crashReporter: services.crashReporter ?? consoleCrashReporter,
+    push: { ...services.push, getToken: getFakePushToken },
     googleSignIn: createTestLoginService(chooseTestLogin),
   };
 }

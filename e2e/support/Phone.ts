@@ -116,6 +116,15 @@ export class Phone {
     await this.getControl('button', `${this.t('account.title')}, ${email}`).waitFor();
   }
 
+  /** Starts on the Alarms tab. The alarm is on the sell price and above `target`. */
+  async createAlarm(instrumentName: string | RegExp, target: string) {
+    await this.pressButton(this.t('alarms.new'));
+    await this.chooseInstrument(instrumentName);
+    await this.fillField(this.t('alarms.target'), target);
+    await this.pressButton(this.t('common.save'));
+    await expect(this.getControl('dialog')).toBeHidden();
+  }
+
   async chooseInstrument(name: string | RegExp) {
     await this.pressButton(new RegExp(`${this.t('market.changeInstrument', { name: '' })}$`));
     await this.selectOption(name);

@@ -1,20 +1,22 @@
 import { io } from 'socket.io-client';
 
 import { REQUEST_TIMEOUT_MS } from './baseApi';
-import type { MarketRate, QuoteUpdate } from './generated';
+import type { Alarm, MarketRate, QuoteUpdate } from './generated';
 
 const MAX_RECONNECT_DELAY_MS = 15_000;
+const REFUSAL_RETRY_DELAY_MS = 5000;
 
 export interface SocketListeners {
   onConnect: () => void;
   onDisconnect: () => void;
   onRateUpdate: (rates: MarketRate[]) => void;
   onQuoteUpdate: (update: QuoteUpdate) => void;
+  onAlarmSync: (alarm: Alarm) => void;
 }
 
 export interface SocketClient {
   /** Connects, and reconnects with backoff until the returned function is called. */
-  connect: (listeners: SocketListeners) => () => void;
+  connect: (listeners: SocketListeners, sessionToken: string | undefined) => () => void;
   /** Stays in `room`, across reconnections, until the returned function is called. */
   joinRoom: (room: string) => () => void;
 }
@@ -36,21 +38,30 @@ export function createSocketClient(url: string): SocketClient {
   }
 
   return {
-    connect(listeners) {
+    connect(listeners, sessionToken) {
+      let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+      function handleConnectionLoss(): void {
+        listeners.onDisconnect();
+        // The library does not retry after the server has refused or closed the connection.
+        if (!socket.active) retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+      }
+
+      socket.auth = { token: sessionToken };
       socket.on('connect', () => {
         subscriberCountByRoom.forEach((_, room) => socket.emit('room:join', room));
         listeners.onConnect();
       });
-      socket.on('disconnect', () => {
-        listeners.onDisconnect();
-        // The library does not retry after the server has closed the connection on purpose.
-        if (!socket.active) socket.connect();
-      });
-      socket.on('connect_error', listeners.onDisconnect);
+      socket.on('disconnect', handleConnectionLoss);
+      socket.on('connect_error', handleConnectionLoss);
+      socket.on('alarm:sync', listeners.onAlarmSync);
       socket.on('rate:update', listeners.onRateUpdate);
       socket.on('quote:update', listeners.onQuoteUpdate);
       socket.connect();
-      return () => void socket.off().disconnect();
+      return () => {
+        clearTimeout(retryTimer);
+        socket.off().disconnect();
+      };
     },
 
     joinRoom(room) {

@@ -13,7 +13,13 @@ import { Touchable } from '../components/Touchable';
 import { GAP, layout, RADIUS, useIsCompact } from '../theme/layout';
 import { createThemedStyles, useColors } from '../theme/ThemeContext';
 
-const TAB_ICONS = { Markets: 'stats-chart', Map: 'map', Finder: 'search', More: 'grid' } as const;
+const TAB_ICONS = {
+  Markets: 'stats-chart',
+  Map: 'map',
+  Finder: 'search',
+  Alarms: 'notifications',
+  More: 'grid',
+} as const;
 const BAR_INSET = 12;
 const ACTIVE_CIRCLE_SIZE = 42;
 const ICON_SLOT_HEIGHT = 26;

@@ -4,6 +4,7 @@ import { useOnboardingStep } from '../modules/onboarding/onboardingSlice';
 import { useUser } from '../modules/session/sessionSlice';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { DeleteAccountScreen } from '../screens/Account/DeleteAccountScreen';
+import { NotificationSettingsScreen } from '../screens/Alarms/NotificationSettingsScreen';
 import { BanksScreen } from '../screens/Banks/BanksScreen';
 import { ConverterScreen } from '../screens/Converter/ConverterScreen';
 import { InstrumentDetailScreen } from '../screens/InstrumentDetail/InstrumentDetailScreen';
@@ -53,6 +54,7 @@ export const RootStack = createNativeStackNavigator({
         ShopDetail: { screen: ShopDetailScreen, linking: 'shops/:shopId' },
         Banks: { screen: BanksScreen, linking: 'banks/:instrumentCode' },
         Converter: { screen: ConverterScreen, linking: 'converter' },
+        NotificationSettings: NotificationSettingsScreen,
         Privacy: PrivacyScreen,
         Licenses: LicensesScreen,
       },

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PushToken } from '../api/generated';
 import type { SocketClient } from '../api/socketClient';
 import type { MapViewProps } from './map';
 
@@ -67,6 +68,28 @@ export interface CrashReporter {
   recordError: (error: Error) => Promise<void>;
 }
 
+export interface PushMessage {
+  title: string;
+  body: string;
+  instrumentCode: string;
+}
+
+export interface PushListeners {
+  /** A push arrived in the foreground, where the system shows no banner. */
+  onReceive: (message: PushMessage) => void;
+  /** The user tapped a notification, possibly the one that started the app. */
+  onOpen: (message: PushMessage) => void;
+}
+
+export interface PushService {
+  /** Android shows the permission dialog only once a channel exists. */
+  createChannel: (name: string) => Promise<unknown>;
+  /** Rejects in a build without push credentials. */
+  getToken: () => Promise<PushToken>;
+  /** Returns the function that removes the listeners. */
+  addListeners: (listeners: PushListeners) => () => void;
+}
+
 export interface Services {
   http: HttpService;
   socket: SocketClient;
@@ -75,6 +98,7 @@ export interface Services {
   location: LocationService;
   linking: LinkingService;
   sharing: SharingService;
+  push: PushService;
   secureStorage: KeyValueStorage;
   /** Null in a build without the Firebase files. */
   crashReporter: CrashReporter | null;

@@ -10,6 +10,7 @@ import {
 
 import type { ApiContext } from '../api/baseApi';
 import { api } from '../api/generated';
+import { addAlarmListeners } from '../modules/alarms/alarmListeners';
 import { addQuoteListeners } from '../modules/quotes/quoteListeners';
 import { addSessionListeners } from '../modules/session/sessionListeners';
 import { selectBearerToken } from '../modules/session/sessionSlice';
@@ -30,6 +31,7 @@ export function createStore(services: Services): AppStore {
   const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch, ApiContext>({
     extra: extraArgument,
   });
+  addAlarmListeners(listenerMiddleware.startListening);
   addQuoteListeners(listenerMiddleware.startListening);
   addSessionListeners(listenerMiddleware.startListening);
 

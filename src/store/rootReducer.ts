@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
+import { alarmsPersistence, alarmsSlice } from '../modules/alarms/alarmsSlice';
 import { connectionSlice } from '../modules/connection/connectionSlice';
 import { finderPersistence, finderSlice } from '../modules/finder/finderSlice';
 import { cataloguePersistence, catalogueSlice } from '../modules/instruments/catalogueSlice';
@@ -23,6 +24,7 @@ export function createRootReducer(secureStorage: KeyValueStorage) {
     api: api.reducer,
     connection: connectionSlice.reducer,
     location: locationSlice.reducer,
+    alarms: persistSlice(alarmsSlice, alarmsPersistence),
     catalogue: persistSlice(catalogueSlice, cataloguePersistence),
     clock: persistSlice(clockSlice, clockPersistence),
     finder: persistSlice(finderSlice, finderPersistence),

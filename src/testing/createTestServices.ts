@@ -22,6 +22,13 @@ export function createTestServices() {
     linking: { openUrl: jest.fn().mockResolvedValue(true) },
     MapView: FakeMapView,
     sharing: { shareText: jest.fn().mockResolvedValue({}), shareJsonFile: jest.fn() },
+    push: {
+      createChannel: jest.fn(),
+      getToken: jest
+        .fn()
+        .mockResolvedValue({ token: 'ab12', platform: 'ios', environment: 'sandbox' }),
+      addListeners: jest.fn().mockReturnValue(() => {}),
+    },
     secureStorage: AsyncStorage,
     crashReporter: { setEnabled: jest.fn(), recordError: jest.fn() },
     googleSignIn: { requestIdToken: jest.fn().mockResolvedValue('id-token') },

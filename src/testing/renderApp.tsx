@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
-import { createSignInResult, type MarketFixtures } from '../../dev/inMemory/fixtures';
+import { type ApiFixtures, createSignInResult } from '../../dev/inMemory/fixtures';
 import { App } from '../App';
 import { createTestServices, type TestServices } from './createTestServices';
 
@@ -12,7 +12,7 @@ interface RenderOptions {
   services?: TestServices;
   /** Starts at the age gate, instead of as a guest who has passed it. */
   isFirstLaunch?: boolean;
-  fixtures?: Partial<MarketFixtures>;
+  fixtures?: Partial<ApiFixtures>;
 }
 
 /** Advances the fake clock and lets the resulting requests and renders finish. */

@@ -26,6 +26,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('../services/buildConfig', () => ({
   APP_VERSION: '1.0.0',
   buildConfig: {

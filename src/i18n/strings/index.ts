@@ -1,4 +1,5 @@
 export { default as account } from './account';
+export { default as alarms } from './alarms';
 export { default as banks } from './banks';
 export { default as common } from './common';
 export { default as connection } from './connection';
@@ -9,6 +10,7 @@ export { default as location } from './location';
 export { default as map } from './map';
 export { default as market } from './market';
 export { default as more } from './more';
+export { default as notifications } from './notifications';
 export { default as onboarding } from './onboarding';
 export { default as privacy } from './privacy';
 export { default as privacyNotice } from './privacyNotice';

@@ -1,6 +1,12 @@
 import { defineStrings } from '../language';
 
 export default defineStrings({
-  en: { Markets: 'Markets', Map: 'Map', Finder: 'Finder', More: 'More' },
-  tr: { Markets: 'Piyasa', Map: 'Harita', Finder: 'Fiyat Bul', More: 'Daha Fazla' },
+  en: { Markets: 'Markets', Map: 'Map', Finder: 'Finder', Alarms: 'Alarms', More: 'More' },
+  tr: {
+    Markets: 'Piyasa',
+    Map: 'Harita',
+    Finder: 'Fiyat Bul',
+    Alarms: 'Alarmlar',
+    More: 'Daha Fazla',
+  },
 });

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { alarmReceived } from '../alarms/alarmsSlice';
 import { storeQuotes } from '../quotes/quotesSlice';
 import { ratesReceived } from '../rates/ratesSlice';
 import { networkChanged, socketStatusChanged } from './connectionSlice';
@@ -17,6 +18,7 @@ export function useLiveConnection(): void {
   const isForeground = useIsForeground();
   const isNetworkConnected = useAppSelector((state) => state.connection.isNetworkConnected);
   const hasRequestFailed = useAppSelector((state) => state.connection.hasRequestFailed);
+  const sessionToken = useAppSelector((state) => state.session.account?.sessionToken);
   const hasMissedUpdatesRef = useRef(false);
   const shouldConnect = isForeground && isNetworkConnected;
 
@@ -27,24 +29,28 @@ export function useLiveConnection(): void {
 
   useEffect(() => {
     if (!shouldConnect) return;
-    const disconnect = socket.connect({
-      onConnect() {
-        dispatch(socketStatusChanged('online'));
-        if (hasMissedUpdatesRef.current) void dispatch(refetchQueries());
+    const disconnect = socket.connect(
+      {
+        onConnect() {
+          dispatch(socketStatusChanged('online'));
+          if (hasMissedUpdatesRef.current) void dispatch(refetchQueries());
+        },
+        onDisconnect() {
+          hasMissedUpdatesRef.current = true;
+          dispatch(socketStatusChanged('offline'));
+        },
+        onRateUpdate: (rates) => dispatch(ratesReceived(rates)),
+        onQuoteUpdate: (update) => dispatch(storeQuotes(update)),
+        onAlarmSync: (alarm) => dispatch(alarmReceived(alarm)),
       },
-      onDisconnect() {
-        hasMissedUpdatesRef.current = true;
-        dispatch(socketStatusChanged('offline'));
-      },
-      onRateUpdate: (rates) => dispatch(ratesReceived(rates)),
-      onQuoteUpdate: (update) => dispatch(storeQuotes(update)),
-    });
+      sessionToken,
+    );
     return () => {
       hasMissedUpdatesRef.current = true;
       disconnect();
       dispatch(socketStatusChanged('connecting'));
     };
-  }, [dispatch, shouldConnect, socket]);
+  }, [dispatch, sessionToken, shouldConnect, socket]);
 
   useEffect(() => {
     if (!shouldConnect || !hasRequestFailed) return;

@@ -19,6 +19,7 @@ interface PreferencesState {
   tradeDirection: TradeDirection;
   favoriteCodes: string[];
   isCrashReportingEnabled: boolean;
+  isPushEnabled: boolean;
   /** The language or the theme has changed since the account last stored them. */
   hasUnsentChanges: boolean;
 }
@@ -37,6 +38,7 @@ export const preferencesSlice = createSlice({
     tradeDirection: 'buy',
     favoriteCodes: [],
     isCrashReportingEnabled: false,
+    isPushEnabled: true,
     hasUnsentChanges: false,
   }),
   reducers: {
@@ -47,6 +49,9 @@ export const preferencesSlice = createSlice({
     themeChanged(state, { payload }: PayloadAction<ThemePreference>) {
       state.theme = payload;
       state.hasUnsentChanges = true;
+    },
+    pushPreferenceChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isPushEnabled = payload;
     },
     crashReportingChanged(state, { payload }: PayloadAction<boolean>) {
       state.isCrashReportingEnabled = payload;
@@ -79,6 +84,7 @@ export const {
   tradeDirectionChanged,
   favoriteToggled,
   crashReportingChanged,
+  pushPreferenceChanged,
 } = preferencesSlice.actions;
 
 export const preferencesPersistence: PersistOptions<PreferencesState> = {
@@ -89,6 +95,7 @@ export const preferencesPersistence: PersistOptions<PreferencesState> = {
     tradeDirection: z.enum(TRADE_DIRECTIONS),
     favoriteCodes: z.array(z.string()),
     isCrashReportingEnabled: z.boolean(),
+    isPushEnabled: z.boolean(),
     hasUnsentChanges: z.boolean(),
   },
 };

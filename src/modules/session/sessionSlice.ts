@@ -87,3 +87,7 @@ export function selectBearerToken(state: RootState, endpointName: string): strin
 export function useUser(): User | null {
   return useAppSelector((state) => state.session.account?.user ?? null);
 }
+
+export function selectUserId(state: RootState): string | null {
+  return state.session.account?.user.id ?? null;
+}

@@ -1,11 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createHours,
-  createMarketFixtures,
-  createQuote,
-  NOW,
-} from '../../../dev/inMemory/fixtures';
+import { createApiFixtures, createHours, createQuote, NOW } from '../../../dev/inMemory/fixtures';
 import {
   chooseInstrument,
   fillField,
@@ -94,7 +89,7 @@ it('remembers a refusal that a later check does not report', async () => {
 });
 
 describe('when the two best shops are closed', () => {
-  const shops = createMarketFixtures().shops.map((shop) =>
+  const shops = createApiFixtures().shops.map((shop) =>
     shop.id === 'cinar' ? shop : { ...shop, hours: createHours('14:00', '19:00') },
   );
 

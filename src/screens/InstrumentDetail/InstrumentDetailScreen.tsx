@@ -1,14 +1,17 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Instrument } from '../../api/generated';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GroupedList } from '../../components/GroupedList';
 import { Screen, ScreenTitle } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextButton } from '../../components/TextButton';
+import { AlarmSheet } from '../../modules/alarms/AlarmSheet';
 import { ConnectionBanner } from '../../modules/connection/ConnectionBanner';
 import { useRefetch } from '../../modules/connection/refetchQueries';
 import { useInstrument } from '../../modules/instruments/catalogueSlice';
@@ -33,6 +36,7 @@ function InstrumentDetail({ instrument }: { instrument: Instrument }): ReactElem
   const { formatPrice } = useNumberFormat();
   const { name } = useInstrumentLabels(instrument);
   const { rankedQuotes, status } = useRankedQuotes(instrument.code);
+  const [isAlarmFormOpen, setIsAlarmFormOpen] = useState(false);
   const shopCount = rankedQuotes.length;
 
   return (
@@ -82,6 +86,16 @@ function InstrumentDetail({ instrument }: { instrument: Instrument }): ReactElem
           <QuotesFallback status={status} instrument={instrument} />
         )}
       </GroupedList>
+      <ScreenFooter>
+        <Button
+          icon="notifications"
+          label={t('alarms.create')}
+          onPress={() => setIsAlarmFormOpen(true)}
+        />
+      </ScreenFooter>
+      {isAlarmFormOpen && (
+        <AlarmSheet initialInstrument={instrument} onClose={() => setIsAlarmFormOpen(false)} />
+      )}
     </Screen>
   );
 }

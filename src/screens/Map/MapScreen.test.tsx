@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createMarketFixtures, createQuote } from '../../../dev/inMemory/fixtures';
+import { createApiFixtures, createQuote } from '../../../dev/inMemory/fixtures';
 import { createTestServices, GRAND_BAZAAR } from '../../testing/createTestServices';
 import { CITY_VIEWPORT, moveCamera } from '../../testing/FakeMapView';
 import { listShopNames, pressButton } from '../../testing/interactions';
@@ -45,7 +45,7 @@ it('opens a sheet with the hours of the pressed pin', async () => {
 });
 
 it('lists the shops of a cluster that cannot split', async () => {
-  const [lale, galata, cinar] = createMarketFixtures().shops;
+  const [lale, galata, cinar] = createApiFixtures().shops;
   await renderApp({
     path,
     fixtures: { shops: [lale, galata, { ...cinar, lat: lale.lat, lng: lale.lng }] },

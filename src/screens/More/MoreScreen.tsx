@@ -10,8 +10,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Wordmark } from '../../components/Wordmark';
+import { selectIsPushActive } from '../../modules/push/pushPermission';
 import { useUser } from '../../modules/session/sessionSlice';
 import { APP_VERSION } from '../../services/buildConfig';
+import { useAppSelector } from '../../store/hooks';
 import { GAP } from '../../theme/layout';
 import { LanguageRow, ThemeRow } from './components/PreferenceRows';
 import { ToolTile } from './components/ToolTile';
@@ -19,6 +21,7 @@ import { ToolTile } from './components/ToolTile';
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPushActive = useAppSelector(selectIsPushActive);
   const user = useUser();
   return (
     <Screen title={<Wordmark />} leading={null}>
@@ -47,6 +50,12 @@ export function MoreScreen(): ReactElement {
           />
           <LanguageRow />
           <ThemeRow />
+          <MenuRow
+            icon="notifications-outline"
+            label={t('notifications.title')}
+            value={t(isPushActive ? 'notifications.on' : 'notifications.off')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <MenuRow
             icon="shield-checkmark-outline"
             label={t('privacy.title')}

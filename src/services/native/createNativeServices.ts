@@ -10,6 +10,7 @@ import { nativeLocation } from './nativeLocation';
 import { NativeMapView } from './NativeMapView';
 import { nativeNetwork } from './nativeNetwork';
 import { nativePermissions } from './nativePermissions';
+import { nativePush } from './nativePush';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSharing } from './nativeSharing';
 
@@ -22,6 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
     location: nativeLocation,
     linking: { openUrl: openURL },
     sharing: nativeSharing,
+    push: nativePush,
     secureStorage: nativeSecureStorage,
     crashReporter: buildConfig.hasFirebase ? nativeCrashReporter : null,
     googleSignIn: createNativeGoogleSignIn(buildConfig),

@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+
+test.beforeEach(async ({ phone }) => {
+  await phone.signIn('user@example.com');
+  await phone.openTab('Alarms');
+  await phone.createAlarm('Gram Gold', '3,000');
+  await expect(phone.getText('Not synced yet')).toBeHidden();
+});
+
+test(
+  'a reached target sends one push and triggers the alarm',
+  { tag: '@acceptance-7' },
+  async ({ phone, server }) => {
+    await server.setRate('GRAM_GOLD', 2990, 3001);
+    await server.setRate('GRAM_GOLD', 2991, 3002);
+
+    await expect(phone.getText(/^Reached$/)).toBeVisible();
+    await expect
+      .poll(() => server.sendRequest('GET', '/dev/pushes'))
+      .toMatchObject([{ title: 'Gram Gold reached your target' }]);
+  },
+);
+
+test(
+  'an alarm from phone A is listed on phone B',
+  { tag: '@acceptance-8' },
+  async ({ otherPhone }) => {
+    await otherPhone.signIn('user@example.com');
+
+    await otherPhone.openTab('Alarms');
+
+    await expect(otherPhone.getText('Sell rises to 3,000.00')).toBeVisible();
+  },
+);
