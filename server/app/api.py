@@ -13,6 +13,7 @@ from app.core.errors import ErrorResponse, register_error_handlers
 from app.ingestion.router import router as ingestion_router
 from app.market.router import router as market_router
 from app.push.router import router as push_router
+from app.shops.owner_router import router as owner_router
 from app.shops.router import router as shops_router
 
 MAX_BODY_BYTES = 256 * 1024
@@ -27,6 +28,7 @@ ROUTERS = (
     account_router,
     alarms_router,
     push_router,
+    owner_router,
     deletion_page.router,
 )
 

@@ -4,12 +4,13 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
 import socketio
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
-from app.account.service import delete_idle_guests
+from app.account.service import anonymize_deleted_accounts, delete_idle_guests
 from app.alarms.realtime import AlarmBroadcaster, AlarmChanged
 from app.alarms.service import delete_old_tombstones
 from app.api import create_api
@@ -17,7 +18,6 @@ from app.auth.email_codes import delete_expired_email_codes
 from app.auth.email_sender import EmailSender
 from app.auth.google import GoogleVerifier
 from app.auth.sessions import SocketRevoked, delete_expired_sessions
-from app.auth.users import anonymize_deleted_users
 from app.core.background import repeat_forever, run_in_background
 from app.core.database import Database
 from app.core.pages import STATIC_DIRECTORY
@@ -35,6 +35,7 @@ from app.market.realtime import (
 )
 from app.push.sender import PushSender
 from app.push.worker import PUSH_POLL_INTERVAL_SECONDS, PushWorker
+from app.shops.photos import PHOTO_URL_PREFIX, PhotosRemoved, delete_photo_files
 from app.shops.realtime import QUOTE_BROADCAST_INTERVAL_SECONDS, QuoteBroadcaster
 
 SCHEDULED_JOBS = (
@@ -42,7 +43,7 @@ SCHEDULED_JOBS = (
     ScheduledJob(delete_expired_rate_limits, timedelta(hours=1)),
     ScheduledJob(delete_expired_email_codes, timedelta(hours=1)),
     ScheduledJob(delete_expired_sessions, timedelta(days=1)),
-    ScheduledJob(anonymize_deleted_users, timedelta(days=1)),
+    ScheduledJob(anonymize_deleted_accounts, timedelta(days=1)),
     ScheduledJob(delete_idle_guests, timedelta(days=1)),
     ScheduledJob(delete_old_tombstones, timedelta(days=1)),
 )
@@ -78,6 +79,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     database.event_bus.add_handler(RatesChanged, rate_broadcaster.enqueue_rates)
     database.event_bus.add_handler(AlarmChanged, alarm_broadcaster.enqueue_change)
     database.event_bus.add_handler(SocketRevoked, alarm_broadcaster.detach_socket)
+    database.event_bus.add_handler(
+        PhotosRemoved, partial(delete_photo_files, settings.photo_directory)
+    )
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -97,6 +101,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     app = create_api(lifespan)
     app.mount("/socket.io", socketio.ASGIApp(socket_server))
+    settings.photo_directory.mkdir(parents=True, exist_ok=True)
+    app.mount(PHOTO_URL_PREFIX, StaticFiles(directory=settings.photo_directory))
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.state.settings = settings
     app.state.adapters = adapters

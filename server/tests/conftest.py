@@ -1,6 +1,7 @@
 import asyncio
 import socket
 from datetime import timedelta
+from uuid import UUID
 
 import httpx
 import pytest
@@ -15,10 +16,10 @@ from dev.database import (
     delete_all_data,
 )
 from dev.settings import DevSettings
-from tests.support.accounts import register_guest
+from tests.support.accounts import register_guest, sign_in_as
 from tests.support.alarms import put_push_token
 from tests.support.clock import NOW
-from tests.support.factories import create_rate_row
+from tests.support.factories import create_rate_row, create_shop
 from tests.support.sockets import SocketClient
 
 
@@ -36,8 +37,10 @@ def clock():
 
 
 @pytest.fixture
-def settings(database_url):
-    return DevSettings(database_url=database_url, redis_url=None)
+def settings(database_url, tmp_path):
+    return DevSettings(
+        database_url=database_url, redis_url=None, photo_directory=tmp_path / "photos"
+    )
 
 
 @pytest.fixture
@@ -148,3 +151,12 @@ def deliver_pushes(database, adapters):
         return adapters.push_sender.sent_pushes
 
     return run_worker
+
+
+@pytest.fixture
+async def owner_headers(client, store_records):
+    """The owner of an active shop."""
+    headers = await sign_in_as(client, "owner@example.com")
+    user = (await client.get("/v1/me", headers=headers)).json()
+    await store_records(create_shop(owner_id=UUID(user["id"])))
+    return headers

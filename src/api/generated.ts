@@ -10,6 +10,7 @@ export const addTagTypes = [
   "account",
   "export",
   "push",
+  "owner",
   "socket",
 ] as const;
 const injectedRtkApi = api
@@ -244,6 +245,108 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/push-token`, method: "DELETE" }),
         invalidatesTags: ["push"],
       }),
+      getOwnerShop: build.query<GetOwnerShopApiResponse, GetOwnerShopApiArg>({
+        query: () => ({ url: `/v1/owner/shop` }),
+        providesTags: ["owner"],
+      }),
+      updateOwnerShop: build.mutation<
+        UpdateOwnerShopApiResponse,
+        UpdateOwnerShopApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["shops"],
+      }),
+      createOwnerShop: build.mutation<
+        CreateOwnerShopApiResponse,
+        CreateOwnerShopApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      getCitySide: build.query<GetCitySideApiResponse, GetCitySideApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/side`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ["owner"],
+      }),
+      saveQuotes: build.mutation<SaveQuotesApiResponse, SaveQuotesApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/quotes`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["shops"],
+      }),
+      withdrawQuote: build.mutation<
+        WithdrawQuoteApiResponse,
+        WithdrawQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/quotes/${encodeURIComponent(String(queryArg))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["shops"],
+      }),
+      saveAutopilot: build.mutation<
+        SaveAutopilotApiResponse,
+        SaveAutopilotApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/autopilot`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["shops"],
+      }),
+      previewAutopilot: build.query<
+        PreviewAutopilotApiResponse,
+        PreviewAutopilotApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/autopilot/preview`,
+          method: "POST",
+          body: queryArg,
+        }),
+        providesTags: [],
+      }),
+      reorderPhotos: build.mutation<
+        ReorderPhotosApiResponse,
+        ReorderPhotosApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/photos`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["shops"],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/photos`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["shops"],
+      }),
+      removePhoto: build.mutation<RemovePhotoApiResponse, RemovePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/owner/shop/photos/${encodeURIComponent(String(queryArg))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["shops"],
+      }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -343,6 +446,42 @@ export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = PushToken;
 export type DeletePushTokenApiResponse = unknown;
 export type DeletePushTokenApiArg = void;
+export type GetOwnerShopApiResponse =
+  /** status 200 Successful Response */ OwnerShop | null;
+export type GetOwnerShopApiArg = void;
+export type UpdateOwnerShopApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type UpdateOwnerShopApiArg = ShopInput;
+export type CreateOwnerShopApiResponse =
+  /** status 201 Successful Response */ OwnerShop;
+export type CreateOwnerShopApiArg = ShopInput;
+export type GetCitySideApiResponse =
+  /** status 200 Successful Response */ CitySide;
+export type GetCitySideApiArg = {
+  lat: number;
+  lng: number;
+};
+export type SaveQuotesApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type SaveQuotesApiArg = QuoteInput[];
+export type WithdrawQuoteApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type WithdrawQuoteApiArg = string;
+export type SaveAutopilotApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type SaveAutopilotApiArg = AutopilotInput;
+export type PreviewAutopilotApiResponse =
+  /** status 200 Successful Response */ AutopilotPreview[];
+export type PreviewAutopilotApiArg = AutopilotInput;
+export type ReorderPhotosApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type ReorderPhotosApiArg = string[];
+export type UploadPhotoApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type UploadPhotoApiArg = BodyUploadPhoto;
+export type RemovePhotoApiResponse =
+  /** status 200 Successful Response */ OwnerShop;
+export type RemovePhotoApiArg = string;
 export type ConnectSocketApiResponse =
   /** status 200 Successful Response */ SocketEvents;
 export type ConnectSocketApiArg = void;
@@ -525,6 +664,34 @@ export type PushToken = {
   platform: DevicePlatform;
   environment: PushEnvironment;
 };
+export type ShopStatus = "pending" | "active" | "suspended";
+export type AutopilotRule = {
+  instrumentCode: string;
+  buyMarginPct: number;
+  sellMarginPct: number;
+  enabled: boolean;
+};
+export type OwnerShop = {
+  id: string;
+  type: ShopType;
+  name: string;
+  address: string;
+  lat: number;
+  lng: number;
+  side: CitySide;
+  phone: string;
+  whatsapp: string | null;
+  hours: DayHours[];
+  /** URL paths, relative to the API origin. */
+  photos: string[];
+  status: ShopStatus;
+  statusReason: string | null;
+  autopilot: boolean;
+  quotes: ShopQuote[];
+  rules: AutopilotRule[];
+  /** Instruments whose autopilot prices cross, or that have no market rate. */
+  withheldCodes: string[];
+};
 export type PriceSide = "buy" | "sell";
 export type AlarmDirection = "above" | "below";
 export type AlarmState = "active" | "triggered" | "paused" | "deleted";
@@ -549,6 +716,7 @@ export type AccountExport = {
   googleSubject: string | null;
   devices: Device[];
   pushTokens: PushToken[];
+  shop: OwnerShop | null;
   alarms: Alarm[];
   spikeSubscriptions: SpikeSubscription[];
 };
@@ -563,6 +731,35 @@ export type AlarmInput = {
 };
 export type SpikeSubscriptionInput = {
   enabled: boolean;
+};
+export type ShopInput = {
+  lat: number;
+  lng: number;
+  name: string;
+  type: ShopType;
+  address: string;
+  hours: DayHours[];
+  phone: string;
+  whatsapp?: string | null;
+};
+export type QuoteInput = {
+  instrumentCode: string;
+  buy: number;
+  sell: number;
+};
+export type AutopilotInput = {
+  autopilot: boolean;
+  /** Rules not listed stay as they are. */
+  rules: AutopilotRule[];
+};
+export type AutopilotPreview = {
+  instrumentCode: string;
+  buy: number;
+  sell: number;
+  isCrossed: boolean;
+};
+export type BodyUploadPhoto = {
+  file: Blob;
 };
 export type QuoteUpdate = {
   room: string;
@@ -602,5 +799,16 @@ export const {
   useSaveSpikeSubscriptionMutation,
   useRegisterPushTokenMutation,
   useDeletePushTokenMutation,
+  useGetOwnerShopQuery,
+  useUpdateOwnerShopMutation,
+  useCreateOwnerShopMutation,
+  useGetCitySideQuery,
+  useSaveQuotesMutation,
+  useWithdrawQuoteMutation,
+  useSaveAutopilotMutation,
+  usePreviewAutopilotQuery,
+  useReorderPhotosMutation,
+  useUploadPhotoMutation,
+  useRemovePhotoMutation,
   useConnectSocketQuery,
 } = injectedRtkApi;

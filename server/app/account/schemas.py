@@ -6,6 +6,7 @@ from app.alarms.schemas import Alarm, SpikeSubscription
 from app.auth.schemas import Device, EmailAddress, EmailCode, SignUpInput, User
 from app.core.schemas import ApiModel
 from app.push.schemas import PushToken
+from app.shops.owner_schemas import OwnerShop
 
 
 class EmailCodeRequest(ApiModel):
@@ -36,5 +37,6 @@ class AccountExport(ApiModel):
     google_subject: str | None
     devices: list[Device]
     push_tokens: list[PushToken]
+    shop: OwnerShop | None
     alarms: list[Alarm]
     spike_subscriptions: list[SpikeSubscription]

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.account.schemas import AccountExport
@@ -13,9 +13,13 @@ from app.alarms.subscriptions import list_spike_subscriptions
 from app.auth.models import DeviceRecord, UserRecord, UserSessionRecord
 from app.auth.schemas import Device, User
 from app.auth.sessions import revoke_sessions
+from app.auth.users import anonymize_deleted_users
 from app.core.clock import get_current_time
 from app.push.models import PushTokenRecord
 from app.push.schemas import PushToken
+from app.shops.models import ShopRecord, ShopStatus
+from app.shops.ownership import describe_owned_shop, find_owned_shop
+from app.shops.photos import remove_photos
 
 DEVICE_IDLE_LIFETIME = timedelta(days=365)
 
@@ -33,23 +37,38 @@ async def export_account(session: AsyncSession, user: UserRecord) -> AccountExpo
     devices = await session.exec(
         select(DeviceRecord).join(UserSessionRecord).where(UserSessionRecord.user_id == user.id)
     )
+    shop = await find_owned_shop(session, user.id)
     return AccountExport(
         exported_at=get_current_time(),
         user=User.model_validate(user),
         google_subject=user.google_subject,
         devices=[Device.model_validate(device) for device in devices],
         push_tokens=[PushToken.model_validate(token) for token in push_tokens],
+        shop=await describe_owned_shop(session, shop) if shop else None,
         alarms=await list_alarms(session, user.id),
         spike_subscriptions=await list_spike_subscriptions(session, user.id),
     )
 
 
 async def delete_account(session: AsyncSession, user: UserRecord) -> None:
-    """The user row remains, marked as deleted, until `anonymize_deleted_users` clears it."""
+    """The user row remains, marked as deleted, until `anonymize_deleted_accounts` clears it."""
+    if shop := await find_owned_shop(session, user.id):
+        shop.status = ShopStatus.SUSPENDED
+        remove_photos(session, shop, shop.photos)
     await delete_owner_data(session, user.id)
     await session.exec(delete(PushTokenRecord).where(build_push_token_condition(user)))
     await revoke_sessions(session, col(UserSessionRecord.user_id) == user.id)
     user.deleted_at = get_current_time()
+
+
+async def anonymize_deleted_accounts(session: AsyncSession) -> None:
+    user_ids = await anonymize_deleted_users(session)
+    # A small shop's numbers are often its owner's personal ones.
+    await session.exec(
+        update(ShopRecord)
+        .where(col(ShopRecord.owner_id).in_(user_ids))
+        .values(phone="", whatsapp=None)
+    )
 
 
 async def delete_idle_guests(session: AsyncSession) -> None:

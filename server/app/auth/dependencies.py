@@ -7,9 +7,17 @@ from app.auth.models import UserRecord
 from app.auth.sessions import Caller, authenticate_token
 from app.core.database import RequestSession
 from app.core.errors import UnauthorizedError
+from app.core.localization import LocalizedText
 from app.core.settings import AppSettings
 
 bearer_scheme = HTTPBearer(scheme_name="SessionOrDeviceToken", auto_error=False)
+
+
+class SignInRequiredError(UnauthorizedError):
+    """Has its own code, so that the app does not discard a device token that is still valid."""
+
+    code = "sign_in_required"
+    message = LocalizedText(tr="Bunun için giriş yapmalısınız.", en="Sign in to do that.")
 
 
 async def get_optional_caller(
@@ -37,7 +45,7 @@ CurrentCaller = Annotated[Caller, Depends(require_caller)]
 
 async def require_user(session: RequestSession, caller: CurrentCaller) -> UserRecord:
     if caller.user_id is None:
-        raise UnauthorizedError
+        raise SignInRequiredError
     return await session.get_one(UserRecord, caller.user_id)
 
 

@@ -1,5 +1,7 @@
+from collections.abc import Sequence
 from datetime import date, timedelta
 from http import HTTPStatus
+from uuid import UUID
 
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -49,12 +51,14 @@ async def create_user(session: AsyncSession, email: str, sign_up: SignUpInput) -
     return user
 
 
-async def anonymize_deleted_users(session: AsyncSession) -> None:
-    await session.exec(
+async def anonymize_deleted_users(session: AsyncSession) -> Sequence[UUID]:
+    result = await session.exec(
         update(UserRecord)
         .where(
             col(UserRecord.deleted_at) <= get_current_time() - ANONYMIZATION_DELAY,
             col(UserRecord.email).is_not(None),
         )
         .values(email=None, google_subject=None, birth_date=None)
+        .returning(col(UserRecord.id))
     )
+    return result.scalars().all()

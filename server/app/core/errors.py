@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Mapping
 from http import HTTPStatus
+from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -39,6 +40,14 @@ class ApiError(Exception):
         super().__init__(self.code)
         self.fields = fields or {}
         self.headers = headers
+
+
+class LocalizedValueError(ValueError):
+    """Raised by a Pydantic validator to give its field a message for users."""
+
+    def __init__(self, message: LocalizedText) -> None:
+        super().__init__(message.en)
+        self.message = message
 
 
 class UnauthorizedError(ApiError):
@@ -82,12 +91,19 @@ async def render_api_error(request: Request, error: ApiError) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), error.status, error.headers)
 
 
+def get_validation_message(detail: Mapping[str, Any]) -> LocalizedText:
+    cause = detail.get("ctx", {}).get("error")
+    if isinstance(cause, LocalizedValueError):
+        return cause.message
+    return LocalizedText(tr="Geçersiz değer.", en=detail["msg"])
+
+
 async def render_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
     fields = {}
     for detail in error.errors():
         request_part, *path = detail["loc"]
         field_name = ".".join(map(str, path)) or request_part
-        fields[field_name] = LocalizedText(tr="Geçersiz değer.", en=detail["msg"])
+        fields[field_name] = get_validation_message(detail)
     return await render_api_error(request, InvalidRequestError(fields))
 
 

@@ -1,5 +1,6 @@
 """Typed settings, read from environment variables and an optional `.env` file."""
 
+from pathlib import Path
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
@@ -46,6 +47,7 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     session_secret: StrongSecret
     feed_key: StrongSecret
+    photo_directory: Path
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     trusted_proxies: str = "127.0.0.1"

@@ -1,11 +1,19 @@
 """Reads of the catalogue and the current market and bank rates."""
 
+from dataclasses import dataclass
+
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.errors import NotFoundError
 from app.core.localization import LocalizedText
-from app.market.models import BankRateRecord, BankRecord, InstrumentRecord, MarketRateRecord
+from app.market.models import (
+    BankRateRecord,
+    BankRecord,
+    InstrumentKind,
+    InstrumentRecord,
+    MarketRateRecord,
+)
 from app.market.schemas import BankRate, Instrument, MarketRate
 
 
@@ -33,6 +41,26 @@ async def list_rates(session: AsyncSession) -> list[MarketRate]:
         select(MarketRateRecord).join(InstrumentRecord).order_by(col(InstrumentRecord.order))
     )
     return [MarketRate.from_record(record) for record in records]
+
+
+@dataclass(frozen=True)
+class MarketSnapshot:
+    """The catalogue and the current rates, by instrument code."""
+
+    kinds: dict[str, InstrumentKind]
+    rates: dict[str, MarketRate]
+
+    def get_kind(self, instrument_code: str) -> InstrumentKind:
+        if instrument_code not in self.kinds:
+            raise InstrumentNotFoundError
+        return self.kinds[instrument_code]
+
+
+async def load_market_snapshot(session: AsyncSession) -> MarketSnapshot:
+    return MarketSnapshot(
+        kinds={instrument.code: instrument.kind for instrument in await list_instruments(session)},
+        rates={rate.instrument_code: rate for rate in await list_rates(session)},
+    )
 
 
 async def list_bank_rates(session: AsyncSession, instrument_code: str) -> list[BankRate]:

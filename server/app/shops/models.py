@@ -30,6 +30,7 @@ class ShopRecord(SQLModel, table=True):
     __tablename__ = "shop"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
+    owner_id: UUID | None = Field(default=None, foreign_key="app_user.id", unique=True, index=True)
     type: ShopType = create_enum_field(ShopType)
     name: str
     address: str
@@ -43,6 +44,8 @@ class ShopRecord(SQLModel, table=True):
     # URL paths in display order, relative to the API origin.
     photos: list[str] = create_json_list_field()
     status: ShopStatus = create_enum_field(ShopStatus, default=ShopStatus.PENDING)
+    # The moderator's reason for a suspension, shown to the owner.
+    status_reason: str | None = None
     autopilot: bool = False
     created_at: datetime = Field(default_factory=get_current_time)
 

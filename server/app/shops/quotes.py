@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.market.models import InstrumentKind, InstrumentRecord
 from app.market.prices import round_to_displayed_price
 from app.market.schemas import MarketRate
-from app.market.service import get_instrument, list_rates
+from app.market.service import get_instrument, load_market_snapshot
 from app.shops.models import AutopilotRuleRecord, ManualQuoteRecord, ShopRecord, ShopStatus
 from app.shops.schemas import QuoteSource, ShopQuote
 from app.shops.service import get_active_shop
@@ -18,17 +18,12 @@ from app.shops.service import get_active_shop
 IS_RULE_APPLIED = and_(ShopRecord.autopilot, AutopilotRuleRecord.enabled)
 
 
-def calculate_autopilot_quote(
-    rule: AutopilotRuleRecord, rate: MarketRate, kind: InstrumentKind
-) -> ShopQuote:
-    """The result carries the rate's timestamp, so a silent feed cannot keep it fresh."""
-    return ShopQuote(
-        shop_id=rule.shop_id,
-        instrument_code=rule.instrument_code,
-        buy=round_to_displayed_price(rate.buy * (1 - rule.buy_margin_pct / 100), kind),
-        sell=round_to_displayed_price(rate.sell * (1 + rule.sell_margin_pct / 100), kind),
-        source=QuoteSource.AUTOPILOT,
-        updated_at=rate.updated_at,
+def calculate_autopilot_prices(
+    rate: MarketRate, kind: InstrumentKind, buy_margin_pct: Decimal, sell_margin_pct: Decimal
+) -> tuple[Decimal, Decimal]:
+    return (
+        round_to_displayed_price(rate.buy * (1 - buy_margin_pct / 100), kind),
+        round_to_displayed_price(rate.sell * (1 + sell_margin_pct / 100), kind),
     )
 
 
@@ -40,19 +35,39 @@ async def list_autopilot_quotes(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[ShopQuote]:
     """Omits rules whose instrument has no rate and rules whose prices cross."""
-    rates = {rate.instrument_code: rate for rate in await list_rates(session)}
+    market = await load_market_snapshot(session)
+    rule = AutopilotRuleRecord
+    # Columns instead of entities: this runs every second for every shop of a hot instrument.
     rows = await session.exec(
-        select(AutopilotRuleRecord, col(InstrumentRecord.kind))
+        select(
+            col(rule.shop_id),
+            col(rule.instrument_code),
+            col(rule.buy_margin_pct),
+            col(rule.sell_margin_pct),
+        )
         .join(ShopRecord)
         .join(InstrumentRecord)
-        .where(IS_RULE_APPLIED, *conditions)
+        .where(IS_RULE_APPLIED, col(rule.instrument_code).in_(market.rates), *conditions)
     )
-    quotes = (
-        calculate_autopilot_quote(rule, rates[rule.instrument_code], kind)
-        for rule, kind in rows
-        if rule.instrument_code in rates
-    )
-    return [quote for quote in quotes if not is_crossed(quote.buy, quote.sell)]
+    quotes = []
+    for shop_id, code, buy_margin_pct, sell_margin_pct in rows:
+        rate = market.rates[code]
+        buy, sell = calculate_autopilot_prices(
+            rate, market.get_kind(code), buy_margin_pct, sell_margin_pct
+        )
+        if not is_crossed(buy, sell):
+            quotes.append(
+                ShopQuote(
+                    shop_id=shop_id,
+                    instrument_code=code,
+                    buy=buy,
+                    sell=sell,
+                    source=QuoteSource.AUTOPILOT,
+                    # The rate's timestamp, so that a silent feed cannot keep the quote fresh.
+                    updated_at=rate.updated_at,
+                )
+            )
+    return quotes
 
 
 async def list_manual_quotes(

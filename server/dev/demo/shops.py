@@ -21,7 +21,7 @@ from app.shops.models import (
     ShopStatus,
     ShopType,
 )
-from app.shops.quotes import calculate_autopilot_quote
+from app.shops.quotes import calculate_autopilot_prices
 from dev.demo.districts import SHOPPING_DISTRICTS, ShoppingDistrict
 
 METERS_PER_DEGREE = 111_320
@@ -132,6 +132,16 @@ async def load_shops(session: AsyncSession, shop_count_factor: int = 1) -> None:
             if shop.autopilot:
                 session.add(rule)
             else:
-                quote = calculate_autopilot_quote(rule, rates[instrument.code], instrument.kind)
-                quote.updated_at -= manual_quote_age
-                session.add(ManualQuoteRecord.model_validate(quote))
+                rate = rates[instrument.code]
+                buy, sell = calculate_autopilot_prices(
+                    rate, instrument.kind, rule.buy_margin_pct, rule.sell_margin_pct
+                )
+                session.add(
+                    ManualQuoteRecord(
+                        shop_id=shop.id,
+                        instrument_code=instrument.code,
+                        buy=buy,
+                        sell=sell,
+                        updated_at=rate.updated_at - manual_quote_age,
+                    )
+                )

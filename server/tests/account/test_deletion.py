@@ -3,8 +3,8 @@ from datetime import date, timedelta
 import pytest
 from sqlmodel import select
 
+from app.account.service import anonymize_deleted_accounts
 from app.auth.models import UserRecord
-from app.auth.users import anonymize_deleted_users
 from tests.support.accounts import sign_in_as
 
 
@@ -32,7 +32,7 @@ async def test_job_anonymises_only_deleted_accounts_within_30_days(client, datab
     clock.shift(timedelta(days=29))
 
     async with database.begin_transaction() as session:
-        await anonymize_deleted_users(session)
+        await anonymize_deleted_accounts(session)
         rows = set(await session.exec(select(UserRecord.email, UserRecord.birth_date)))
 
     assert rows == {("kept@example.com", date(1990, 5, 17)), (None, None)}

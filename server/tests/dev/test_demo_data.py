@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.shops.geography import derive_city_side
 from dev.database import (
     create_database_if_missing,
     drop_database,
@@ -31,3 +32,9 @@ async def test_database_with_data_and_no_demo_marker_is_refused(unmarked_databas
 
     with pytest.raises(SystemExit, match="holds data and has no demo marker"):
         await prepare_database(unmarked_database_url)
+
+
+def test_every_demo_shop_is_on_its_side():
+    shops = generate_shops(Random("shops"), 1)
+
+    assert [shop.name for shop in shops if derive_city_side(shop.lat, shop.lng) != shop.side] == []

@@ -1,4 +1,7 @@
 from decimal import Decimal
+from io import BytesIO
+
+from PIL import Image
 
 from app.core.clock import get_current_time
 from app.shops.models import (
@@ -9,6 +12,7 @@ from app.shops.models import (
     ShopStatus,
     ShopType,
 )
+from app.shops.owner_schemas import ShopInput
 from dev.demo.shops import create_weekly_hours
 
 
@@ -25,7 +29,7 @@ def create_shop(**overrides):
         "lat": 41.0106,
         "lng": 28.9681,
         "side": CitySide.EUROPEAN,
-        "phone": "+902120000001",
+        "phone": "+902125550101",
         "hours": create_weekly_hours("09:00", "19:00", {6}),
         "status": ShopStatus.ACTIVE,
     }
@@ -50,3 +54,13 @@ def create_autopilot_rule(shop, code="USD", buy_margin="1", sell_margin="1", ena
         sell_margin_pct=Decimal(sell_margin),
         enabled=enabled,
     )
+
+
+def create_shop_input(**overrides):
+    return create_shop().model_dump(mode="json", include=set(ShopInput.model_fields)) | overrides
+
+
+def create_image_bytes(size=(40, 20), image_format="JPEG", **save_options):
+    output = BytesIO()
+    Image.new("L", size).save(output, image_format, **save_options)
+    return output.getvalue()
