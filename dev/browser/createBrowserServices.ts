@@ -5,6 +5,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { TextInput } from 'react-native';
 
 import { createSocketClient } from '../../src/api/socketClient';
+import { createPhotoPicker } from '../../src/services/native/createPhotoPicker';
 import { nativeNetwork } from '../../src/services/native/nativeNetwork';
 import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../apiUrl';
@@ -33,6 +34,7 @@ export async function createBrowserServices(): Promise<Services> {
     linking: { openUrl: async (url) => window.open(url) },
     MapView: LeafletMapView,
     sharing: browserSharing,
+    photoPicker: createPhotoPicker(async (uri) => (await fetch(uri)).blob()),
     push: {
       createChannel: async () => {},
       getToken: getFakePushToken,

@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 
 import type {
   Alarm,
+  CitySide,
   DeviceCredentials,
   ErrorResponse,
   SpikeSubscription,
@@ -60,6 +61,9 @@ export class InMemoryApi implements HttpService {
       this.fixtures.spikeSubscriptions.push(subscription);
       return json(subscription);
     })
+    .get('/owner/shop/side', ({ json }) => json('european' satisfies CitySide))
+    .post('/owner/shop/autopilot/preview', ({ json }) => json([]))
+    .all('/owner/shop/*', ({ json }) => json(this.fixtures.ownerShop))
     .get('/rates', ({ json }) => json(this.fixtures.rates))
     .get('/shops', ({ json }) => json(this.fixtures.shops))
     .get('/instruments/:code/history', ({ json, req }) =>

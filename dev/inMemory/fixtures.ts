@@ -5,6 +5,7 @@ import type {
   Instrument,
   InstrumentUnit,
   MarketRate,
+  OwnerShop,
   RatePoint,
   Shop,
   ShopQuote,
@@ -105,6 +106,7 @@ export interface ApiFixtures {
   quotes: ShopQuote[];
   bankRates: BankRate[];
   alarms: Alarm[];
+  ownerShop: OwnerShop | null;
   spikeSubscriptions: SpikeSubscription[];
 }
 
@@ -154,6 +156,7 @@ export function createApiFixtures(): ApiFixtures {
       createQuote({ instrumentCode: 'BRACELET_22K', buy: 2740, sell: 2810 }),
     ],
     alarms: [],
+    ownerShop: null,
     spikeSubscriptions: [],
     bankRates: [
       createBankRate(),
@@ -191,6 +194,19 @@ export function createAlarm(overrides: Partial<Alarm> = {}): Alarm {
     state: 'active',
     triggeredAt: null,
     updatedAt: createTimestamp(60),
+    ...overrides,
+  };
+}
+
+export function createOwnerShop(overrides: Partial<OwnerShop> = {}): OwnerShop {
+  return {
+    ...createShop(),
+    status: 'active',
+    statusReason: null,
+    autopilot: false,
+    quotes: [createQuote()],
+    rules: [],
+    withheldCodes: [],
     ...overrides,
   };
 }

@@ -125,6 +125,12 @@ export class Phone {
     await expect(this.getControl('dialog')).toBeHidden();
   }
 
+  async uploadPhotos(...paths: string[]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(this.t('showcase.add'));
+    await (await fileChooser).setFiles(paths);
+  }
+
   async chooseInstrument(name: string | RegExp) {
     await this.pressButton(new RegExp(`${this.t('market.changeInstrument', { name: '' })}$`));
     await this.selectOption(name);

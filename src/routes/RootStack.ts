@@ -10,6 +10,8 @@ import { ConverterScreen } from '../screens/Converter/ConverterScreen';
 import { InstrumentDetailScreen } from '../screens/InstrumentDetail/InstrumentDetailScreen';
 import { AgeGateScreen } from '../screens/Onboarding/AgeGateScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
+import { AutopilotSettingsScreen } from '../screens/Owner/AutopilotSettingsScreen';
+import { OwnerScreen } from '../screens/Owner/OwnerScreen';
 import { LegalDocumentScreen } from '../screens/Privacy/LegalDocumentScreen';
 import { LicensesScreen } from '../screens/Privacy/LicensesScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
@@ -55,6 +57,7 @@ export const RootStack = createNativeStackNavigator({
         Banks: { screen: BanksScreen, linking: 'banks/:instrumentCode' },
         Converter: { screen: ConverterScreen, linking: 'converter' },
         NotificationSettings: NotificationSettingsScreen,
+        Owner: { screen: OwnerScreen, linking: 'owner' },
         Privacy: PrivacyScreen,
         Licenses: LicensesScreen,
       },
@@ -65,7 +68,11 @@ export const RootStack = createNativeStackNavigator({
     },
     SignedIn: {
       if: useIsSignedIn,
-      screens: { Account: AccountScreen, DeleteAccount: DeleteAccountScreen },
+      screens: {
+        Account: AccountScreen,
+        DeleteAccount: DeleteAccountScreen,
+        AutopilotSettings: AutopilotSettingsScreen,
+      },
     },
     Public: { screens: { LegalDocument: LegalDocumentScreen } },
   },

@@ -90,6 +90,16 @@ export interface PushService {
   addListeners: (listeners: PushListeners) => () => void;
 }
 
+export interface PickedPhoto {
+  uri: string;
+  file: Blob;
+}
+
+export interface PhotoPickerService {
+  /** Resolves to an empty list if the user cancels. */
+  pickPhotos: (maxCount: number) => Promise<PickedPhoto[]>;
+}
+
 export interface Services {
   http: HttpService;
   socket: SocketClient;
@@ -99,6 +109,7 @@ export interface Services {
   linking: LinkingService;
   sharing: SharingService;
   push: PushService;
+  photoPicker: PhotoPickerService;
   secureStorage: KeyValueStorage;
   /** Null in a build without the Firebase files. */
   crashReporter: CrashReporter | null;

@@ -7,6 +7,7 @@ import { finderPersistence, finderSlice } from '../modules/finder/finderSlice';
 import { cataloguePersistence, catalogueSlice } from '../modules/instruments/catalogueSlice';
 import { locationSlice } from '../modules/location/locationSlice';
 import { onboardingPersistence, onboardingSlice } from '../modules/onboarding/onboardingSlice';
+import { ownerPersistence, ownerSlice } from '../modules/owner/ownerSlice';
 import { permissionsPersistence, permissionsSlice } from '../modules/permissions/permissionsSlice';
 import { preferencesPersistence, preferencesSlice } from '../modules/preferences/preferencesSlice';
 import { quotesPersistence, quotesSlice } from '../modules/quotes/quotesSlice';
@@ -29,6 +30,7 @@ export function createRootReducer(secureStorage: KeyValueStorage) {
     clock: persistSlice(clockSlice, clockPersistence),
     finder: persistSlice(finderSlice, finderPersistence),
     onboarding: persistSlice(onboardingSlice, onboardingPersistence),
+    owner: persistSlice(ownerSlice, ownerPersistence),
     permissions: persistSlice(permissionsSlice, permissionsPersistence),
     preferences: persistSlice(preferencesSlice, preferencesPersistence),
     quotes: persistSlice(quotesSlice, quotesPersistence),

@@ -29,6 +29,11 @@ export function createTestServices() {
         .mockResolvedValue({ token: 'ab12', platform: 'ios', environment: 'sandbox' }),
       addListeners: jest.fn().mockReturnValue(() => {}),
     },
+    photoPicker: {
+      pickPhotos: jest
+        .fn()
+        .mockResolvedValue([{ uri: 'file:///photo.jpg', file: new Blob(['photo']) }]),
+    },
     secureStorage: AsyncStorage,
     crashReporter: { setEnabled: jest.fn(), recordError: jest.fn() },
     googleSignIn: { requestIdToken: jest.fn().mockResolvedValue('id-token') },

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Instrument } from '../../api/generated';
+import type { Instrument, InstrumentKind } from '../../api/generated';
 import { RowGroup } from '../../components/Card';
 import { layout } from '../../theme/layout';
 import { INSTRUMENT_KINDS, KindHeader } from './KindHeader';
@@ -11,6 +11,10 @@ interface KindSectionsProps {
   renderRow: (instrument: Instrument) => ReactNode;
   /** Appears at the end of each section header. */
   headerAccessory?: ReactNode;
+  /** The sections to show, in order. */
+  kinds?: InstrumentKind[];
+  /** Appears between a section's header and its card. */
+  notes?: Partial<Record<InstrumentKind, ReactNode>>;
 }
 
 /** One titled card of rows for the currencies and one for the gold types. Omits an empty one. */
@@ -18,13 +22,16 @@ export function KindSections({
   instruments,
   renderRow,
   headerAccessory,
+  kinds = INSTRUMENT_KINDS,
+  notes,
 }: KindSectionsProps): ReactNode {
-  return INSTRUMENT_KINDS.map((kind) => {
+  return kinds.map((kind) => {
     const instrumentsOfKind = instruments.filter((instrument) => instrument.kind === kind);
     return (
       instrumentsOfKind.length > 0 && (
         <View key={kind} style={layout.stack}>
           <KindHeader kind={kind}>{headerAccessory}</KindHeader>
+          {notes?.[kind]}
           <RowGroup>
             {instrumentsOfKind.map((instrument) => (
               <Fragment key={instrument.code}>{renderRow(instrument)}</Fragment>

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { api } from '../../api/generated';
@@ -7,6 +7,7 @@ import { getLoadStatus, type LoadStatus } from '../../api/loadStatus';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectConnectionStatus } from '../connection/connectionSlice';
+import { selectUserId } from '../session/sessionSlice';
 import type { QuoteSnapshot } from './quotesSlice';
 
 const ENDPOINTS_BY_ROOM_KIND = {
@@ -36,18 +37,21 @@ export function useQuoteRooms(
   // A string, so that a new array with the same keys does not restart the effect.
   const joinedKeys = keys.join();
 
-  useFocusEffect(
-    useCallback(() => {
-      const cleanups = joinedKeys
-        .split(',')
-        .filter(Boolean)
-        .flatMap((key) => [
-          socket.joinRoom(`${roomKind}:${key}`),
-          dispatch(endpoint.initiate(key, { forceRefetch: true })).unsubscribe,
-        ]);
-      return () => cleanups.forEach((cleanup) => cleanup());
-    }, [dispatch, endpoint, joinedKeys, roomKind, socket]),
-  );
+  const isFocused = useIsFocused();
+  // The end of a session resets the API cache, and with it the subscriptions below.
+  const userId = useAppSelector(selectUserId);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const cleanups = joinedKeys
+      .split(',')
+      .filter(Boolean)
+      .flatMap((key) => [
+        socket.joinRoom(`${roomKind}:${key}`),
+        dispatch(endpoint.initiate(key, { forceRefetch: true })).unsubscribe,
+      ]);
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }, [dispatch, endpoint, isFocused, joinedKeys, roomKind, socket, userId]);
 
   const snapshots = useAppSelector(
     (state) => keys.map((key) => state.quotes.byRoom[`${roomKind}:${key}`]),

@@ -23,3 +23,13 @@ export function createWhatsAppUrls(phoneNumber: string, message?: string): strin
   const text = encodeURIComponent(message);
   return [`${appUrl}&text=${text}`, `${webUrl}?text=${text}`];
 }
+
+export function createMapPinUrls({ lat, lng }: Coordinates, label: string): string[] {
+  // Parentheses delimit the label in a geo: URL.
+  const encodedLabel = encodeURIComponent(label.replace(/[()]/g, ''));
+  return [
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?ll=${lat},${lng}&q=${encodedLabel}`
+      : `geo:0,0?q=${lat},${lng}(${encodedLabel})`,
+  ];
+}

@@ -62,6 +62,13 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Privacy')}
           />
         </RowGroup>
+        <RowGroup>
+          <MenuRow
+            icon="storefront-outline"
+            label={t('owner.entry')}
+            onPress={() => navigation.navigate('Owner')}
+          />
+        </RowGroup>
         <Caption align="center">{t('more.version', { version: APP_VERSION })}</Caption>
       </ScrollContent>
     </Screen>

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -5,6 +6,7 @@ import { createSocketClient } from '../../api/socketClient';
 import { buildConfig } from '../buildConfig';
 import type { Services } from '../types';
 import { createNativeGoogleSignIn } from './createNativeGoogleSignIn';
+import { createPhotoPicker } from './createPhotoPicker';
 import { nativeCrashReporter } from './nativeCrashReporter';
 import { nativeLocation } from './nativeLocation';
 import { NativeMapView } from './NativeMapView';
@@ -24,6 +26,8 @@ export function createNativeServices(apiUrl: string): Services {
     linking: { openUrl: openURL },
     sharing: nativeSharing,
     push: nativePush,
+    // Expo's fetch accepts a File as a form part, and throws for a { uri, name, type } object.
+    photoPicker: createPhotoPicker(async (uri) => new File(uri)),
     secureStorage: nativeSecureStorage,
     crashReporter: buildConfig.hasFirebase ? nativeCrashReporter : null,
     googleSignIn: createNativeGoogleSignIn(buildConfig),

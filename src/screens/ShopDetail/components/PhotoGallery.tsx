@@ -52,7 +52,8 @@ export function PhotoGallery({ shop: { photos, type } }: { shop: Shop }): ReactE
           <Image
             key={photo}
             source={getPhotoUrl(photo)}
-            alt={t('shop.photo', { number: index + 1, total: photos.length })}
+            accessible
+            accessibilityLabel={t('shop.photo', { number: index + 1, total: photos.length })}
             transition={150}
             style={{ width, height: width / PHOTO_ASPECT_RATIO }}
           />

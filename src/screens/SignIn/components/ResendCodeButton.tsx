@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../../api/errors';
 import { useRequestEmailCodeMutation } from '../../../api/generated';
 import { Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { showToast } from '../../../components/Toast';
+import { useRequestFeedback } from '../../../modules/connection/useRequestFeedback';
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -16,6 +15,7 @@ interface ResendCodeButtonProps {
 
 export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
+  const reportOutcome = useRequestFeedback();
   const [requestEmailCode, { isLoading }] = useRequestEmailCodeMutation();
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
   const isWaiting = remainingSeconds > 0;
@@ -32,10 +32,8 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): Re
   }, [isWaiting]);
 
   async function resendCode(): Promise<void> {
-    const { error } = await requestEmailCode({ email });
-    if (error) return showToast({ kind: 'error', message: getErrorMessage(error, t) });
+    if (!(await reportOutcome(requestEmailCode({ email }), t('signIn.codeResent')))) return;
     setRemainingSeconds(RESEND_DELAY_SECONDS);
-    showToast({ kind: 'success', message: t('signIn.codeResent') });
     onResent();
   }
 

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type OwnerShop, type ShopQuote, useSaveAutopilotMutation } from '../../../api/generated';
+import { Caption } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { RowGroup } from '../../../components/Card';
+import { joinDetails } from '../../../components/joinDetails';
+import { MenuRow } from '../../../components/MenuRow';
+import { ToggleRow } from '../../../components/ToggleRow';
+import { useRequestFeedback } from '../../../modules/connection/useRequestFeedback';
+import { QUOTE_MAX_AGE_MS } from '../../../modules/quotes/rankQuotes';
+import { useServerNow } from '../../../modules/time/clockSlice';
+import { OwnerInstrumentSections } from './OwnerInstrumentSections';
+import { PriceTableRow } from './PriceTableRow';
+import type { PriceEditor } from './usePriceEditor';
+
+const STALE_WARNING_MS = 10 * 60_000;
+
+interface PriceTableProps {
+  shop: OwnerShop;
+  editor: PriceEditor;
+}
+
+function AutopilotCard({ shop }: { shop: OwnerShop }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reportOutcome = useRequestFeedback();
+  const [saveAutopilot, { isLoading, originalArgs }] = useSaveAutopilotMutation();
+  const count = shop.quotes.filter((quote) => quote.source === 'autopilot').length;
+
+  function handleChange(autopilot: boolean): void {
+    // There is nothing to switch on until margins are set.
+    if (autopilot && !shop.rules.some((rule) => rule.enabled))
+      navigation.navigate('AutopilotSettings');
+    else void reportOutcome(saveAutopilot({ autopilot, rules: [] }));
+  }
+
+  return (
+    <RowGroup>
+      <ToggleRow
+        icon="flash"
+        label={t('autopilot.title')}
+        description={
+          shop.autopilot ? t('autopilot.following', { count }) : t('autopilot.description')
+        }
+        isChecked={(isLoading && originalArgs ? originalArgs : shop).autopilot}
+        onChange={handleChange}
+      />
+      <MenuRow
+        icon="options-outline"
+        label={t('autopilot.margins')}
+        onPress={() => navigation.navigate('AutopilotSettings')}
+      />
+    </RowGroup>
+  );
+}
+
+function StaleWarning({ shop, editor }: PriceTableProps): ReactElement | null {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const getRemainingMs = (quote: ShopQuote): number =>
+    Date.parse(quote.updatedAt) + QUOTE_MAX_AGE_MS - now;
+  const ageingQuotes = shop.quotes.filter(
+    (quote) => quote.source === 'manual' && getRemainingMs(quote) <= STALE_WARNING_MS,
+  );
+  const count = ageingQuotes.length;
+  if (count === 0) return null;
+
+  const minutes = Math.ceil(Math.min(...ageingQuotes.map(getRemainingMs)) / 60_000);
+  return (
+    <Banner
+      icon="time-outline"
+      message={
+        minutes > 0
+          ? t('ownerPrices.ageing', { count, minutes })
+          : t('ownerPrices.stale', { count })
+      }
+      action={{
+        label: t('ownerPrices.confirm'),
+        onPress: () => editor.confirmQuotes(ageingQuotes),
+      }}
+    />
+  );
+}
+
+export function PriceTable({ shop, editor }: PriceTableProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AutopilotCard shop={shop} />
+      <StaleWarning shop={shop} editor={editor} />
+      <Caption>{t('ownerPrices.hint')}</Caption>
+      <OwnerInstrumentSections
+        shopType={shop.type}
+        headerAccessory={
+          <Caption>{joinDetails(t('market.side.buy'), t('market.side.sell'))}</Caption>
+        }
+        renderRow={(instrument) => (
+          <PriceTableRow shop={shop} instrument={instrument} editor={editor} />
+        )}
+      />
+    </>
+  );
+}
