@@ -6,12 +6,14 @@ from starlette.types import Lifespan
 
 from app.account import deletion_page
 from app.account.router import router as account_router
+from app.admin.router import router as admin_router
 from app.alarms.router import router as alarms_router
 from app.auth.router import router as devices_router
 from app.core import health
 from app.core.errors import ErrorResponse, register_error_handlers
 from app.ingestion.router import router as ingestion_router
 from app.market.router import router as market_router
+from app.polls.router import router as polls_router
 from app.push.router import router as push_router
 from app.shops.owner_router import router as owner_router
 from app.shops.router import router as shops_router
@@ -29,6 +31,8 @@ ROUTERS = (
     alarms_router,
     push_router,
     owner_router,
+    polls_router,
+    admin_router,
     deletion_page.router,
 )
 

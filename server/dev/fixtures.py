@@ -9,6 +9,7 @@ from dev.demo.acceptance import load_fixed_shops
 from dev.demo.banks import feed_bank_rates
 from dev.demo.logins import load_test_logins
 from dev.demo.market import STARTING_RATES, load_history, load_starting_rates
+from dev.demo.polls import load_todays_polls
 from dev.demo.shops import load_shops
 
 
@@ -28,3 +29,4 @@ async def load_fixture(session: AsyncSession, name: FixtureName) -> None:
     await feed_bank_rates(session)
     await (load_shops(session) if is_demo else load_fixed_shops(session))
     await load_test_logins(session)
+    await load_todays_polls(session)

@@ -12,6 +12,7 @@ from app.factory import create_app
 from app.market.service import list_rates
 from dev.adapters import FakeAdapters
 from dev.database import prepare_database
+from dev.demo.polls import load_todays_polls
 from dev.fixtures import FixtureName, load_fixture
 from dev.router import create_dev_router
 from dev.settings import DevSettings
@@ -23,6 +24,7 @@ async def prepare_demo_database(database_url: str) -> None:
     async with database.begin_transaction() as session:
         if not await list_rates(session):
             await load_fixture(session, FixtureName.DEMO)
+        await load_todays_polls(session)
     await database.engine.dispose()
 
 

@@ -19,7 +19,7 @@ from dev.settings import DevSettings
 from tests.support.accounts import register_guest, sign_in_as
 from tests.support.alarms import put_push_token
 from tests.support.clock import NOW
-from tests.support.factories import create_rate_row, create_shop
+from tests.support.factories import create_poll, create_rate_row, create_shop
 from tests.support.sockets import SocketClient
 
 
@@ -160,3 +160,10 @@ async def owner_headers(client, store_records):
     user = (await client.get("/v1/me", headers=headers)).json()
     await store_records(create_shop(owner_id=UUID(user["id"])))
     return headers
+
+
+@pytest.fixture
+async def poll(store_records):
+    record = create_poll()
+    await store_records(record)
+    return record

@@ -11,6 +11,7 @@ export const addTagTypes = [
   "export",
   "push",
   "owner",
+  "polls",
   "socket",
 ] as const;
 const injectedRtkApi = api
@@ -347,6 +348,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["shops"],
       }),
+      listPolls: build.query<ListPollsApiResponse, ListPollsApiArg>({
+        query: () => ({ url: `/v1/polls` }),
+        providesTags: ["polls"],
+      }),
+      castVote: build.mutation<CastVoteApiResponse, CastVoteApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/polls/${encodeURIComponent(String(queryArg.id))}/vote`,
+          method: "POST",
+          body: queryArg.voteInput,
+        }),
+        invalidatesTags: ["polls"],
+      }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -482,6 +495,13 @@ export type UploadPhotoApiArg = BodyUploadPhoto;
 export type RemovePhotoApiResponse =
   /** status 200 Successful Response */ OwnerShop;
 export type RemovePhotoApiArg = string;
+export type ListPollsApiResponse = /** status 200 Successful Response */ Poll[];
+export type ListPollsApiArg = void;
+export type CastVoteApiResponse = /** status 200 Successful Response */ Poll;
+export type CastVoteApiArg = {
+  id: string;
+  voteInput: VoteInput;
+};
 export type ConnectSocketApiResponse =
   /** status 200 Successful Response */ SocketEvents;
 export type ConnectSocketApiArg = void;
@@ -706,6 +726,11 @@ export type Alarm = {
   id: string;
   triggeredAt: string | null;
 };
+export type Vote = {
+  optionId: string;
+  pollId: string;
+  createdAt: string;
+};
 export type SpikeSubscription = {
   enabled: boolean;
   instrumentCode: string;
@@ -718,6 +743,7 @@ export type AccountExport = {
   pushTokens: PushToken[];
   shop: OwnerShop | null;
   alarms: Alarm[];
+  votes: Vote[];
   spikeSubscriptions: SpikeSubscription[];
 };
 export type AlarmInput = {
@@ -760,6 +786,27 @@ export type AutopilotPreview = {
 };
 export type BodyUploadPhoto = {
   file: Blob;
+};
+export type PollCategory = "currency" | "gold" | "event";
+export type PollOption = {
+  labelTr: string;
+  labelEn: string;
+  id: string;
+  percent: number | null;
+};
+export type Poll = {
+  id: string;
+  date: string;
+  category: PollCategory;
+  questionTr: string;
+  questionEn: string;
+  options: PollOption[];
+  closesAt: string;
+  votedOptionId: string | null;
+  voteCount: number | null;
+};
+export type VoteInput = {
+  optionId: string;
 };
 export type QuoteUpdate = {
   room: string;
@@ -810,5 +857,7 @@ export const {
   useReorderPhotosMutation,
   useUploadPhotoMutation,
   useRemovePhotoMutation,
+  useListPollsQuery,
+  useCastVoteMutation,
   useConnectSocketQuery,
 } = injectedRtkApi;

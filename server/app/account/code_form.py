@@ -58,7 +58,6 @@ class CodeFormHandler:
             return render_page(
                 self.request,
                 template_name,
-                error.status,
                 email=self.form.email,
                 is_code_step=isinstance(error, WrongCodeError),
                 error=error,

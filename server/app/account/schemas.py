@@ -5,6 +5,7 @@ from pydantic import Field
 from app.alarms.schemas import Alarm, SpikeSubscription
 from app.auth.schemas import Device, EmailAddress, EmailCode, SignUpInput, User
 from app.core.schemas import ApiModel
+from app.polls.schemas import Vote
 from app.push.schemas import PushToken
 from app.shops.owner_schemas import OwnerShop
 
@@ -39,4 +40,5 @@ class AccountExport(ApiModel):
     push_tokens: list[PushToken]
     shop: OwnerShop | None
     alarms: list[Alarm]
+    votes: list[Vote]
     spike_subscriptions: list[SpikeSubscription]

@@ -15,6 +15,8 @@ from app.auth.schemas import Device, User
 from app.auth.sessions import revoke_sessions
 from app.auth.users import anonymize_deleted_users
 from app.core.clock import get_current_time
+from app.polls.models import VoteRecord
+from app.polls.service import list_votes
 from app.push.models import PushTokenRecord
 from app.push.schemas import PushToken
 from app.shops.models import ShopRecord, ShopStatus
@@ -45,6 +47,7 @@ async def export_account(session: AsyncSession, user: UserRecord) -> AccountExpo
         devices=[Device.model_validate(device) for device in devices],
         push_tokens=[PushToken.model_validate(token) for token in push_tokens],
         shop=await describe_owned_shop(session, shop) if shop else None,
+        votes=await list_votes(session, user.id),
         alarms=await list_alarms(session, user.id),
         spike_subscriptions=await list_spike_subscriptions(session, user.id),
     )
@@ -56,6 +59,7 @@ async def delete_account(session: AsyncSession, user: UserRecord) -> None:
         shop.status = ShopStatus.SUSPENDED
         remove_photos(session, shop, shop.photos)
     await delete_owner_data(session, user.id)
+    await session.exec(delete(VoteRecord).filter_by(user_id=user.id))
     await session.exec(delete(PushTokenRecord).where(build_push_token_condition(user)))
     await revoke_sessions(session, col(UserSessionRecord.user_id) == user.id)
     user.deleted_at = get_current_time()

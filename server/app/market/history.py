@@ -1,14 +1,15 @@
 """Chart series and the retention of their points."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import date, datetime, time, timedelta
+from decimal import Decimal
 from typing import NamedTuple
 
 from sqlalchemy import text
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.clock import get_current_time
+from app.core.clock import ISTANBUL_TIMEZONE, get_current_time
 from app.core.database import execute_sql
 from app.market.models import RatePointRecord
 from app.market.schemas import HistoryRange, RatePoint
@@ -37,6 +38,8 @@ RETENTION_TIERS = (
     Sampling(timedelta(days=2), timedelta(hours=1)),
     Sampling(timedelta(days=35), timedelta(days=1)),
 )
+
+CLOSING_TIME = time(23, 59, 59, tzinfo=ISTANBUL_TIMEZONE)
 
 # Buckets are aligned to Istanbul midnight.
 BUCKET_ORIGIN_SQL = "TIMESTAMPTZ '2000-01-01 00:00+03'"
@@ -96,6 +99,20 @@ async def store_rate_points(session: AsyncSession, points: Sequence[RatePoint]) 
         ),
         params=[point.model_dump(by_alias=False) for point in points],
     )
+
+
+async def import_closing_prices(
+    session: AsyncSession, instrument_code: str, prices: dict[date, Decimal]
+) -> None:
+    """Writes chart points only: it changes no rate and triggers no alarm or spike."""
+    instrument = await get_instrument(session, instrument_code)
+    points = [
+        RatePoint(
+            instrument_code=instrument.code, ts=datetime.combine(day, CLOSING_TIME), mid=price
+        )
+        for day, price in prices.items()
+    ]
+    await store_rate_points(session, points)
 
 
 async def downsample_history(session: AsyncSession) -> None:

@@ -5,6 +5,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from app.core.localization import LocalizedText, format_number
 from app.market.models import InstrumentKind
 
+MIN_PRICE = Decimal("0.0001")
 MAX_PRICE = Decimal(1_000_000_000)
 STORED_PRICE_DECIMALS = 6
 DISPLAYED_PRICE_DECIMALS = {InstrumentKind.CURRENCY: 4, InstrumentKind.GOLD: 2}

@@ -1,5 +1,4 @@
 from datetime import datetime
-from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Self
 
@@ -8,13 +7,13 @@ from pydantic import Field, StringConstraints
 from app.core.localization import LocalizedText
 from app.core.schemas import ApiModel, JsonDecimal
 from app.market.models import InstrumentKind, InstrumentUnit, MarketRateRecord
-from app.market.prices import MAX_PRICE, calculate_change_pct, round_decimal
+from app.market.prices import MAX_PRICE, MIN_PRICE, calculate_change_pct, round_decimal
 
 # An instrument code or a bank code, in either letter case.
 CatalogueCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z0-9_]{1,32}$")]
 
 
-PriceInput = Annotated[JsonDecimal, Field(ge=Decimal("0.0001"), le=MAX_PRICE)]
+PriceInput = Annotated[JsonDecimal, Field(ge=MIN_PRICE, le=MAX_PRICE)]
 
 
 class Instrument(ApiModel):

@@ -73,3 +73,21 @@ class AutopilotRuleRecord(ShopInstrumentKey, table=True):
     buy_margin_pct: Decimal = Field(max_digits=5, decimal_places=2)
     sell_margin_pct: Decimal = Field(max_digits=5, decimal_places=2)
     enabled: bool = True
+
+
+class ModerationAction(StrEnum):
+    APPROVE = "approve"
+    SUSPEND = "suspend"
+    REINSTATE = "reinstate"
+    CORRECT = "correct"
+
+
+class ModerationLogRecord(SQLModel, table=True):
+    __tablename__ = "moderation_log"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    shop_id: UUID = Field(foreign_key="shop.id", index=True)
+    moderator_id: UUID = Field(foreign_key="app_user.id")
+    action: ModerationAction = create_enum_field(ModerationAction)
+    detail: str | None
+    created_at: datetime = Field(default_factory=get_current_time)

@@ -1,9 +1,12 @@
+from datetime import timedelta
 from decimal import Decimal
 from io import BytesIO
+from uuid import uuid4
 
 from PIL import Image
 
 from app.core.clock import get_current_time
+from app.polls.models import PollRecord
 from app.shops.models import (
     AutopilotRuleRecord,
     CitySide,
@@ -14,6 +17,7 @@ from app.shops.models import (
 )
 from app.shops.owner_schemas import ShopInput
 from dev.demo.shops import create_weekly_hours
+from tests.support.clock import NOW
 
 
 def create_rate_row(code="USD", buy=34.05, sell=34.12, updated_at=None, **fields):
@@ -64,3 +68,16 @@ def create_image_bytes(size=(40, 20), image_format="JPEG", **save_options):
     output = BytesIO()
     Image.new("L", size).save(output, image_format, **save_options)
     return output.getvalue()
+
+
+def create_poll(**overrides):
+    options = [{"id": str(uuid4()), "label_tr": label, "label_en": label} for label in "ABC"]
+    defaults = {
+        "date": NOW.date(),
+        "category": "gold",
+        "question_tr": "Soru",
+        "question_en": "Question",
+        "options": options,
+        "closes_at": NOW + timedelta(hours=1),
+    }
+    return PollRecord(**defaults | overrides)

@@ -16,11 +16,9 @@
     <main class="stack {% block width %}narrow{% endblock %}">
       <h1>{{ self.title() }}</h1>
       {% if error %}
-        <div class="banner negative" role="alert">
-          <strong>{{ error.message.get_text(language) }}</strong>
-          {% block error_details %}{% endblock %}
-        </div>
+        <p class="banner negative" role="alert">{{ error.message.get_text(language) }}</p>
       {% endif %}
+      {% block notice %}{% endblock %}
       {% block content %}{% endblock %}
     </main>
   </body>

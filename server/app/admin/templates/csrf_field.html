@@ -1,0 +1,1 @@
+<input type="hidden" name="csrfToken" value="{{ request.state.csrf_token }}">
