@@ -64,6 +64,8 @@ export class InMemoryApi implements HttpService {
     .get('/owner/shop/side', ({ json }) => json('european' satisfies CitySide))
     .post('/owner/shop/autopilot/preview', ({ json }) => json([]))
     .all('/owner/shop/*', ({ json }) => json(this.fixtures.ownerShop))
+    .get('/polls', ({ json }) => json(this.fixtures.polls))
+    .post('/polls/:id/vote', ({ json }) => json(this.fixtures.polls[0]))
     .get('/rates', ({ json }) => json(this.fixtures.rates))
     .get('/shops', ({ json }) => json(this.fixtures.shops))
     .get('/instruments/:code/history', ({ json, req }) =>

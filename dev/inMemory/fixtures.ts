@@ -6,6 +6,7 @@ import type {
   InstrumentUnit,
   MarketRate,
   OwnerShop,
+  Poll,
   RatePoint,
   Shop,
   ShopQuote,
@@ -106,6 +107,7 @@ export interface ApiFixtures {
   quotes: ShopQuote[];
   bankRates: BankRate[];
   alarms: Alarm[];
+  polls: Poll[];
   ownerShop: OwnerShop | null;
   spikeSubscriptions: SpikeSubscription[];
 }
@@ -156,6 +158,7 @@ export function createApiFixtures(): ApiFixtures {
       createQuote({ instrumentCode: 'BRACELET_22K', buy: 2740, sell: 2810 }),
     ],
     alarms: [],
+    polls: [],
     ownerShop: null,
     spikeSubscriptions: [],
     bankRates: [

@@ -8,6 +8,7 @@ import { NotificationSettingsScreen } from '../screens/Alarms/NotificationSettin
 import { BanksScreen } from '../screens/Banks/BanksScreen';
 import { ConverterScreen } from '../screens/Converter/ConverterScreen';
 import { InstrumentDetailScreen } from '../screens/InstrumentDetail/InstrumentDetailScreen';
+import { MarketPulseScreen } from '../screens/MarketPulse/MarketPulseScreen';
 import { AgeGateScreen } from '../screens/Onboarding/AgeGateScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
 import { AutopilotSettingsScreen } from '../screens/Owner/AutopilotSettingsScreen';
@@ -57,6 +58,7 @@ export const RootStack = createNativeStackNavigator({
         Banks: { screen: BanksScreen, linking: 'banks/:instrumentCode' },
         Converter: { screen: ConverterScreen, linking: 'converter' },
         NotificationSettings: NotificationSettingsScreen,
+        MarketPulse: { screen: MarketPulseScreen, linking: 'polls' },
         Owner: { screen: OwnerScreen, linking: 'owner' },
         Privacy: PrivacyScreen,
         Licenses: LicensesScreen,

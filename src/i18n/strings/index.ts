@@ -15,6 +15,7 @@ export { default as notifications } from './notifications';
 export { default as onboarding } from './onboarding';
 export { default as owner } from './owner';
 export { default as ownerPrices } from './ownerPrices';
+export { default as polls } from './polls';
 export { default as privacy } from './privacy';
 export { default as privacyNotice } from './privacyNotice';
 export { default as shop } from './shop';

@@ -15,6 +15,7 @@ import { useUser } from '../../modules/session/sessionSlice';
 import { APP_VERSION } from '../../services/buildConfig';
 import { useAppSelector } from '../../store/hooks';
 import { GAP } from '../../theme/layout';
+import { MarketPulseTile } from './components/MarketPulseTile';
 import { LanguageRow, ThemeRow } from './components/PreferenceRows';
 import { ToolTile } from './components/ToolTile';
 
@@ -26,6 +27,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen title={<Wordmark />} leading={null}>
       <ScrollContent>
+        <MarketPulseTile />
         <View style={styles.tiles}>
           <ToolTile
             icon="business-outline"
