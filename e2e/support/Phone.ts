@@ -131,6 +131,15 @@ export class Phone {
     await (await fileChooser).setFiles(paths);
   }
 
+  /** Starts on the Finder. The basket is 10 quarter coins and 30 g of bracelets. */
+  async fillWeddingBasket() {
+    await this.chooseInstrument(/^(Quarter Gold|Çeyrek Altın)/);
+    await this.fillField(this.t('finder.amountLabel.piece'), '10');
+    await this.pressButton(this.t('basket.addItem'));
+    await this.selectOption(/Bracelet|Bilezik/);
+    await this.fillField(this.t('finder.amountLabel.gram'), '30');
+  }
+
   async chooseInstrument(name: string | RegExp) {
     await this.pressButton(new RegExp(`${this.t('market.changeInstrument', { name: '' })}$`));
     await this.selectOption(name);

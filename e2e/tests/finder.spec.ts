@@ -41,3 +41,16 @@ test(
     await expect(page.getByText(/ Döviz$/)).toHaveText(['Çınar Döviz']);
   },
 );
+
+test('a basket shows the best single shop and the split', async ({ phone }) => {
+  await phone.openApp('/finder');
+
+  await phone.fillWeddingBasket();
+
+  await expect(phone.getControl('region', 'Best price')).toContainText(
+    /Sedef Kuyumculuk.*133,200\.00 TRY/,
+  );
+  await expect(phone.getControl('region', 'Each item at its best shop')).toContainText(
+    /2 shops.*132,900\.00 TRY.*₺300\.00 less/,
+  );
+});

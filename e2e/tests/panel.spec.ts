@@ -38,13 +38,11 @@ test('a new poll appears in the app', async ({ page, otherPhone }) => {
 test('imported history appears in the chart', async ({ page, otherPhone }) => {
   await page.getByRole('link', { name: 'History' }).click();
   await page.getByLabel('Instrument').selectOption('CHF');
-  await page
-    .getByLabel('CSV file')
-    .setInputFiles({
-      name: 'chf.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from('Tarih;Şimdi\n18.03.2020;6,4752'),
-    });
+  await page.getByLabel('CSV file').setInputFiles({
+    name: 'chf.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Tarih;Şimdi\n18.03.2020;6,4752'),
+  });
   await page.getByRole('button', { name: 'Preview' }).click();
 
   await page.getByRole('button', { name: 'Import' }).click();

@@ -7,8 +7,8 @@ TURKISH_LETTERS = "çğıöşüÇĞİÖŞÜ"
 ASCII_LETTERS = "cgiosuCGIOSU"
 
 NUMBER_PATTERNS_BY_DECIMAL_MARK = {
-    ".": re.compile(r"([0-9]+|[1-9][0-9]{0,2}([,\s][0-9]{3})+)(\.[0-9]+)?"),
-    ",": re.compile(r"([0-9]+|[1-9][0-9]{0,2}([.\s][0-9]{3})+)(,[0-9]+)?"),
+    ".": re.compile(r"([0-9]+|[1-9][0-9]{0,2}([,\s][0-9]{3})+)(\.[0-9]+)?(E[+-][0-9]{2})?"),
+    ",": re.compile(r"([0-9]+|[1-9][0-9]{0,2}([.\s][0-9]{3})+)(,[0-9]+)?(E[+-][0-9]{2})?"),
 }
 
 
@@ -20,7 +20,7 @@ def fold_text(value: str) -> str:
 def parse_number_readings(value: str) -> dict[str, Decimal]:
     """Return the number under each decimal mark that fits: `1.057` has two readings."""
     return {
-        mark: Decimal(re.sub(f"[^0-9{mark}]", "", value).replace(mark, "."))
+        mark: Decimal(re.sub(f"[^0-9{mark}E+-]", "", value).replace(mark, "."))
         for mark, pattern in NUMBER_PATTERNS_BY_DECIMAL_MARK.items()
         if pattern.fullmatch(value.strip())
     }

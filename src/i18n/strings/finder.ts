@@ -24,6 +24,20 @@ export default defineStrings({
     noFreshMessage: 'No shop has updated this price in the last 30 minutes.',
     noFreshInFilterMessage: 'No shop within your filters has a price from the last 30 minutes.',
     widenFilter: 'Search all of Istanbul',
+    share: 'Share',
+    message: {
+      greeting: {
+        buy: 'Hello, I would like to buy at the prices I saw on Rayiç:',
+        sell: 'Hello, I would like to sell at the prices I saw on Rayiç:',
+      },
+      heading: {
+        buy: 'Best price to buy on Rayiç ({{time}}): {{name}}',
+        sell: 'Best price to sell on Rayiç ({{time}}): {{name}}',
+      },
+      line: '• {{quantity}} at {{price}} TRY = {{total}} TRY',
+      total: 'Total: {{total}} TRY',
+      question: 'Could you confirm that these prices still apply?',
+    },
   },
   tr: {
     title: 'En iyi fiyatı bul',
@@ -48,5 +62,19 @@ export default defineStrings({
     noFreshMessage: 'Son 30 dakikada bu fiyatı güncelleyen işletme yok.',
     noFreshInFilterMessage: 'Filtrelerinize uyan işletmelerde son 30 dakikaya ait fiyat yok.',
     widenFilter: 'Tüm İstanbul’da ara',
+    share: 'Paylaş',
+    message: {
+      greeting: {
+        buy: 'Merhaba, Rayiç’te gördüğüm fiyatlardan almak istiyorum:',
+        sell: 'Merhaba, Rayiç’te gördüğüm fiyatlardan satmak istiyorum:',
+      },
+      heading: {
+        buy: 'Rayiç’te almak için en iyi fiyat ({{time}}): {{name}}',
+        sell: 'Rayiç’te satmak için en iyi fiyat ({{time}}): {{name}}',
+      },
+      line: '• {{quantity}} × {{price}} TL = {{total}} TL',
+      total: 'Toplam: {{total}} TL',
+      question: 'Bu fiyatlar hâlâ geçerli mi, teyit edebilir misiniz?',
+    },
   },
 });

@@ -2,6 +2,8 @@ export { default as account } from './account';
 export { default as alarms } from './alarms';
 export { default as autopilot } from './autopilot';
 export { default as banks } from './banks';
+export { default as basket } from './basket';
+export { default as budget } from './budget';
 export { default as common } from './common';
 export { default as connection } from './connection';
 export { default as converter } from './converter';

@@ -56,7 +56,7 @@ export function deleteAlarm(alarm: Alarm): AppThunk {
     showToast({
       kind: 'success',
       message: t('alarms.deleted'),
-      action: { label: t('alarms.undo'), onPress: () => dispatch(saveAlarm(alarm)) },
+      action: { label: t('common.undo'), onPress: () => dispatch(saveAlarm(alarm)) },
     });
   };
 }

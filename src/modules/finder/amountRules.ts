@@ -1,4 +1,5 @@
-import type { InstrumentUnit } from '../../api/generated';
+import type { Instrument, InstrumentUnit } from '../../api/generated';
+import type { FinderItem } from './finderSlice';
 
 interface AmountRule {
   min: number;
@@ -31,4 +32,8 @@ export function isValidAmount(amount: number | null, unit: InstrumentUnit): amou
     amount <= max &&
     (decimalCount > 0 || Number.isInteger(amount))
   );
+}
+
+export function createDefaultItem({ code, unit }: Instrument): FinderItem {
+  return { instrumentCode: code, amount: AMOUNT_RULES[unit].defaultAmount };
 }

@@ -26,21 +26,17 @@ export interface Offer extends LocatedShop {
   isFresh: boolean;
 }
 
-export function rankItemOffers(
-  { instrument, amount, quotes }: QuotedItem,
-  options: RankingOptions,
-): Offer[] {
-  return rankQuotes(quotes, options).map(({ shop, distanceMeters, price, updatedAt, isFresh }) => {
-    const total = calculateTotal(amount, price);
-    return {
-      shop,
-      distanceMeters,
-      total,
-      updatedAt,
-      isFresh,
-      lines: [{ instrument, amount, price, total }],
-    };
-  });
+export function createOfferLine({ instrument, amount }: QuotedItem, price: number): OfferLine {
+  return { instrument, amount, price, total: calculateTotal(amount, price) };
+}
+
+export function rankItemOffers(item: QuotedItem, options: RankingOptions): Offer[] {
+  return rankQuotes(item.quotes, options).map(
+    ({ shop, distanceMeters, price, updatedAt, isFresh }) => {
+      const line = createOfferLine(item, price);
+      return { shop, distanceMeters, updatedAt, isFresh, total: line.total, lines: [line] };
+    },
+  );
 }
 
 export function findNearestOffer(offers: Offer[]): Offer | undefined {

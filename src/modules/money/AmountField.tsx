@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
@@ -7,12 +7,16 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout, useIsCompact } from '../../theme/layout';
+import { TYPOGRAPHY } from '../../theme/typography';
 import { useNumberFormat } from './numberFormat';
 import { parseAmount } from './parseAmount';
 import { useNumberInput } from './useNumberInput';
 
 // The longest amount that fits beside an instrument pill at the display size.
 const MAX_DISPLAY_LENGTH = 8;
+const MAX_AMOUNT_FONT_SCALE = 1.3;
+const DIGIT_WIDTH_EM = 0.6;
+const MIN_INPUT_WIDTH = 64;
 
 interface AmountFieldProps extends PropsWithChildren {
   label: string;
@@ -33,6 +37,7 @@ export function AmountField({
 }: AmountFieldProps): ReactElement {
   const language = useLanguage();
   const { formatAmount } = useNumberFormat();
+  const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompact();
   const inputProps = useNumberInput({
     value: amount,
@@ -40,18 +45,25 @@ export function AmountField({
     parseText: (text) => parseAmount(text, language),
     formatValue: formatValue ?? formatAmount,
   });
-  const isLong = (inputProps.value?.length ?? 0) > MAX_DISPLAY_LENGTH;
+  const textLength = inputProps.value?.length ?? 0;
+  const variant = textLength > MAX_DISPLAY_LENGTH || isCompact ? 'title' : 'display';
+  // Claiming the text's width moves `children` to the next line rather than cutting the amount.
+  const textWidth =
+    textLength *
+    TYPOGRAPHY[variant].fontSize *
+    DIGIT_WIDTH_EM *
+    Math.min(fontScale, MAX_AMOUNT_FONT_SCALE);
   return (
     <View>
       <View style={layout.splitRow}>
-        <View style={[styles.inputColumn, isLong && isCompact && styles.fullWidth]}>
+        <View style={{ flexGrow: 1, flexBasis: Math.max(MIN_INPUT_WIDTH, textWidth) }}>
           <Caption>{label}</Caption>
           <AppTextInput
             {...inputProps}
             aria-label={label}
             placeholder="0"
-            maxFontSizeMultiplier={1.3}
-            variant={isLong || isCompact ? 'title' : 'display'}
+            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+            variant={variant}
           />
         </View>
         {children}
@@ -83,8 +95,3 @@ export function AmountPresets({ presets, amount, onSelect }: AmountPresetsProps)
     </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  inputColumn: { flexGrow: 1, flexBasis: 120 },
-  fullWidth: { flexBasis: '100%' },
-});

@@ -26,6 +26,8 @@ interface ShopQuoteRowProps {
   formatPrice: (price: number) => string;
   /** Marks the row, for example as the nearest shop. */
   tag?: string;
+  /** An extra line, such as the items of a basket. */
+  detail?: string;
 }
 
 /** A row of any shop ranking. The best row has the green star, and a stale row is grey. */
@@ -35,6 +37,7 @@ export function ShopQuoteRow({
   bestPrice,
   formatPrice,
   tag,
+  detail,
 }: ShopQuoteRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -70,6 +73,7 @@ export function ShopQuoteRow({
             <OpenStatus hours={shop.hours} /> ·{' '}
             {joinDetails(distanceLabel, formatAge(quote.updatedAt, now, t))}
           </Caption>
+          {detail && <Caption>{detail}</Caption>}
         </View>
       </RowLead>
       <View style={layout.alignEnd}>

@@ -12,6 +12,6 @@ export function locateQuotes(
 ): LocatedQuote[] {
   return quotes.flatMap((quote) => {
     const locatedShop = locatedShops.get(quote.shopId);
-    return locatedShop ? { ...quote, ...locatedShop } : [];
+    return locatedShop ? Object.assign({}, quote, locatedShop) : [];
   });
 }

@@ -13,7 +13,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useLanguage } from '../../i18n/useLanguage';
 import { ConnectionBanner } from '../../modules/connection/ConnectionBanner';
 import { AMOUNT_RULES, LIRA_PRESETS } from '../../modules/finder/amountRules';
-import { finderSearchStarted } from '../../modules/finder/finderSlice';
+import { startSingleSearch } from '../../modules/finder/finderSlice';
 import { useInstrument } from '../../modules/instruments/catalogueSlice';
 import { formatQuantity, useInstrumentLabels } from '../../modules/instruments/instrumentLabels';
 import { InstrumentPicker, LiraPill } from '../../modules/instruments/InstrumentPicker';
@@ -47,7 +47,7 @@ function Converter({ instrument, onSelectInstrument }: ConverterProps): ReactEle
   const amounts = convertAmounts(input, mid);
 
   function openFinder(): void {
-    dispatch(finderSearchStarted({ instrumentCode: instrument.code, amount: amounts.instrument }));
+    dispatch(startSingleSearch({ instrumentCode: instrument.code, amount: amounts.instrument }));
     navigation.navigate('Tabs', { screen: 'Finder' }, { pop: true });
   }
 

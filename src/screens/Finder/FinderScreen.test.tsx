@@ -22,7 +22,7 @@ it('shows the best shop, the total and the saving as the user types', async () =
 
   await fillField('Amount', '1000');
 
-  expect(getBestOffer()).toHaveTextContent(/Galata Döviz.*You pay34,050\.00 TRY₺150\.00 less/);
+  expect(getBestOffer()).toHaveTextContent(/Galata Döviz.*You pay34,050\.00 TRY.*₺150\.00 less/);
 });
 
 it('shows what a seller receives', async () => {
@@ -30,7 +30,7 @@ it('shows what a seller receives', async () => {
 
   await selectOption('I’m selling');
 
-  expect(getBestOffer()).toHaveTextContent(/Çınar Döviz.*You receive3,400\.00 TRY₺10\.00 more/);
+  expect(getBestOffer()).toHaveTextContent(/Çınar Döviz.*You receive3,400\.00 TRY.*₺10\.00 more/);
 });
 
 it('shows the parsed amount when the field loses focus', async () => {

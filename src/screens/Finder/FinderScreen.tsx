@@ -2,25 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { useInstrument } from '../../modules/instruments/catalogueSlice';
-import { MarketDataFallback } from '../../modules/rates/MarketDataFallback';
+import { useInstruments } from '../../modules/instruments/catalogueSlice';
+import { MarketDataFallbackScreen } from '../../modules/rates/MarketDataFallback';
 import { useAppSelector } from '../../store/hooks';
+import { BasketSearch } from './components/BasketSearch';
 import { ItemSearch } from './components/ItemSearch';
 
 export function FinderScreen(): ReactElement {
   const { t } = useTranslation();
-  const item = useAppSelector((state) => state.finder.items[0]);
-  const instrument = useInstrument(item?.instrumentCode ?? '');
+  const instruments = useInstruments();
+  const items = useAppSelector((state) => state.finder.items).flatMap(
+    ({ instrumentCode, amount }) => {
+      const instrument = instruments.find(({ code }) => code === instrumentCode);
+      return instrument ? { instrument, amount } : [];
+    },
+  );
+  const [firstItem] = items;
+  if (!firstItem) return <MarketDataFallbackScreen title={t('finder.title')} leading={null} />;
+
   return (
     <Screen title={t('finder.title')} leading={null}>
-      {item && instrument ? (
-        <ItemSearch instrument={instrument} amount={item.amount} />
-      ) : (
-        <ScrollContent>
-          <MarketDataFallback />
-        </ScrollContent>
-      )}
+      {items.length > 1 ? <BasketSearch items={items} /> : <ItemSearch {...firstItem} />}
     </Screen>
   );
 }

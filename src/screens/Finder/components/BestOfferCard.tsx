@@ -1,27 +1,33 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { joinDetails } from '../../../components/joinDetails';
 import { RowLead } from '../../../components/RowLead';
+import { showToast } from '../../../components/Toast';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { createInquiryMessage, createShareMessage } from '../../../modules/finder/offerMessages';
 import { findNearestOffer, type Offer, type OfferLine } from '../../../modules/finder/offers';
 import { useInstrumentLabels } from '../../../modules/instruments/instrumentLabels';
 import { useDistanceLabel } from '../../../modules/location/useDistanceLabel';
 import { useNumberFormat } from '../../../modules/money/numberFormat';
+import { useTradeDirection } from '../../../modules/preferences/preferencesSlice';
 import { OpenStatus } from '../../../modules/shops/OpenStatus';
 import { ShopActions } from '../../../modules/shops/ShopActions';
 import { ShopLink } from '../../../modules/shops/ShopLink';
 import { useServerNow } from '../../../modules/time/clockSlice';
 import { formatAge } from '../../../modules/time/timeFormat';
+import { useServices } from '../../../services/ServicesContext';
 import { layout, SCREEN_GUTTER } from '../../../theme/layout';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { BankComparisonTile, ComparisonTile } from './ComparisonTile';
 import { OfferTotal } from './OfferTotal';
 
-interface BestOfferCardProps {
+interface BestOfferCardProps extends PropsWithChildren {
   offer: Offer;
   /** The whole ranking, which starts with `offer`. */
   offers: Offer[];
@@ -39,15 +45,26 @@ function UnitPrice({ line }: { line: OfferLine }): ReactElement {
   );
 }
 
-export function BestOfferCard({ offer, offers }: BestOfferCardProps): ReactElement {
+/** `children` appear above the total: a basket's lines, or what a budget buys. */
+export function BestOfferCard({ offer, offers, children }: BestOfferCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useServerNow();
+  const language = useLanguage();
+  const tradeDirection = useTradeDirection();
+  const { sharing } = useServices();
   const { shop, lines, total } = offer;
   const distanceLabel = useDistanceLabel(shop);
   const freshOffers = offers.filter(({ isFresh }) => isFresh);
   const worstOffer = freshOffers.at(-1) ?? offer;
   const isNearest = offer === findNearestOffer(freshOffers);
+  const onlyLine = lines.length === 1 ? lines[0] : undefined;
+
+  function shareOffer(): void {
+    sharing
+      .shareText(createShareMessage(offer, tradeDirection, language, t))
+      .catch(() => showToast({ kind: 'error', message: t('common.unexpectedError') }));
+  }
 
   return (
     <Card role="region" aria-label={t('shop.bestPrice')}>
@@ -72,22 +89,22 @@ export function BestOfferCard({ offer, offers }: BestOfferCardProps): ReactEleme
             </Caption>
           </ShopLink>
         </RowLead>
-        {lines.map((line) => (
-          <UnitPrice key={line.instrument.code} line={line} />
-        ))}
+        {onlyLine && <UnitPrice line={onlyLine} />}
       </View>
-      <OfferTotal total={total} lines={lines} />
+      {children}
+      <View style={layout.row}>
+        <OfferTotal total={total} lines={lines} />
+        <IconButton icon="share-outline" label={t('finder.share')} onPress={shareOffer} />
+      </View>
       <View style={styles.tiles}>
         <ComparisonTile
           total={total}
           otherTotal={worstOffer.total}
           caption={t('finder.thanWorstShop')}
         />
-        {lines.map((line) => (
-          <BankComparisonTile key={line.instrument.code} line={line} />
-        ))}
+        {onlyLine && <BankComparisonTile line={onlyLine} />}
       </View>
-      <ShopActions shop={shop} />
+      <ShopActions shop={shop} whatsAppMessage={createInquiryMessage(offer, tradeDirection)} />
     </Card>
   );
 }

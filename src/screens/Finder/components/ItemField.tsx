@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Instrument } from '../../../api/generated';
@@ -13,9 +13,17 @@ interface ItemFieldProps {
   index: number;
   instrument: Instrument;
   amount: number | null;
+  /** The codes of all items when this field is part of a basket. */
+  basketCodes?: string[];
 }
 
-export function ItemField({ index, instrument, amount }: ItemFieldProps): ReactElement {
+export function ItemField({
+  index,
+  instrument,
+  amount,
+  basketCodes,
+  children,
+}: PropsWithChildren<ItemFieldProps>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatAmount } = useNumberFormat();
@@ -44,7 +52,12 @@ export function ItemField({ index, instrument, amount }: ItemFieldProps): ReactE
       onChange={(newAmount) => changeItem({ instrumentCode: instrument.code, amount: newAmount })}
       errorMessage={isValidAmount(amount, instrument.unit) ? undefined : errorMessage}
     >
-      <InstrumentPicker instrument={instrument} onSelect={changeInstrument} />
+      <InstrumentPicker
+        instrument={instrument}
+        excludedCodes={basketCodes}
+        onSelect={changeInstrument}
+      />
+      {children}
     </AmountField>
   );
 }

@@ -46,6 +46,11 @@ export function OfferList({
         <ShopQuoteRow
           quote={{ ...offer, price: offer.total }}
           rank={rank}
+          detail={
+            offer.lines.length > 1
+              ? offer.lines.map((line) => formatLira(line.total)).join(' + ')
+              : undefined
+          }
           bestPrice={bestOffer?.total ?? offer.total}
           formatPrice={formatLira}
           tag={
