@@ -5,8 +5,8 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from app.auth.email_sender import Email, EmailUnavailableError, SmtpEmailSender, SmtpSettings
-from benchmarks.harness import find_free_port
 from dev.adapters import FakeAdapters
+from dev.server_process import find_free_port
 
 
 class RecordingHandler:

@@ -19,7 +19,7 @@ from app.push.fcm import FcmTransport
 from app.push.platform_sender import PlatformPushSender
 from app.push.schemas import PushPayload, PushToken
 from app.push.sender import PushRejectedError, PushUnavailableError, TokenUnregisteredError
-from benchmarks.harness import find_free_port
+from dev.server_process import find_free_port
 from tests.support.keys import EC_KEYS, RSA_KEYS
 
 PAYLOAD = PushPayload(title="Title", body="Body", instrument_code="USD", collapse_id="spike:USD")
