@@ -1,12 +1,13 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 import asyncpg
 from fastapi import Depends, Request
 from sqlalchemy import Result, TextClause, exc, func, make_url
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlmodel import select
+from sqlmodel import SQLModel, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.events import EventBus
@@ -31,6 +32,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         connect_args={
             "dsn": url.render_as_string(hide_password=False),
             "timeout": CONNECT_TIMEOUT_SECONDS,
+            # With many alarms, PostgreSQL would spend longer compiling their query than running it.
+            "server_settings": {"jit": "off"},
         },
         pool_size=10,
         pool_pre_ping=True,
@@ -57,6 +60,21 @@ async def execute_sql(
 ) -> Result[*tuple[Any, ...]]:
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+async def upsert_rows(
+    session: AsyncSession, table: type[SQLModel], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Insert `rows` in one round trip, replacing stored rows that have the same primary key."""
+    if not rows:
+        return
+    statement = insert(table)
+    await session.exec(
+        statement.on_conflict_do_update(
+            index_elements=statement.table.primary_key, set_=dict(statement.excluded.items())
+        ),
+        params=rows,
+    )
 
 
 async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:

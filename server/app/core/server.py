@@ -25,6 +25,8 @@ def run_server(app: FastAPI, settings: Settings) -> None:
         port=settings.api_port,
         forwarded_allow_ips=settings.trusted_proxies,
         access_log=False,
+        # uvloop accepts one connection per loop iteration, so under load new ones wait for seconds.
+        loop="asyncio",
         ws_max_size=MAX_CLIENT_MESSAGE_BYTES,
         # Per-message compression would compress one broadcast separately for every socket.
         ws_per_message_deflate=False,

@@ -6,11 +6,10 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from sqlalchemy import text
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import ISTANBUL_TIMEZONE, get_current_time
-from app.core.database import execute_sql
+from app.core.database import execute_sql, upsert_rows
 from app.market.models import RatePointRecord
 from app.market.schemas import HistoryRange, RatePoint
 from app.market.service import get_instrument
@@ -92,13 +91,7 @@ async def list_rate_points(
 
 async def store_rate_points(session: AsyncSession, points: Sequence[RatePoint]) -> None:
     """Insert `points`, replacing any stored point with the same instrument and timestamp."""
-    statement = insert(RatePointRecord)
-    await session.exec(
-        statement.on_conflict_do_update(
-            index_elements=["instrument_code", "ts"], set_={"mid": statement.excluded.mid}
-        ),
-        params=[point.model_dump(by_alias=False) for point in points],
-    )
+    await upsert_rows(session, RatePointRecord, [dict(point) for point in points])
 
 
 async def import_closing_prices(

@@ -3,6 +3,7 @@
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.core.database import upsert_rows
 from app.market.service import load_market_snapshot
 from app.shops.manual_quotes import CROSSED_MESSAGE, InvalidQuotesError
 from app.shops.models import AutopilotRuleRecord, ManualQuoteRecord, ShopRecord
@@ -56,8 +57,9 @@ async def save_autopilot(session: AsyncSession, shop: ShopRecord, settings: Auto
 
     previous_quotes = await list_autopilot_quotes(session, col(ShopRecord.id) == shop.id)
     shop.autopilot = settings.autopilot
-    for rule in settings.rules:
-        await session.merge(AutopilotRuleRecord(shop_id=shop.id, **dict(rule)))
+    await upsert_rows(
+        session, AutopilotRuleRecord, [dict(rule, shop_id=shop.id) for rule in settings.rules]
+    )
     applied_codes = get_applied_codes(shop, await list_autopilot_rules(session, shop))
 
     # An overridden manual quote must not reappear later.

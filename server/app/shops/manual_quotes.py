@@ -2,10 +2,11 @@
 
 from decimal import ROUND_CEILING, ROUND_FLOOR, Decimal
 
-from sqlmodel import delete, update
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
+from app.core.database import upsert_rows
 from app.core.errors import InvalidRequestError
 from app.core.localization import LocalizedText
 from app.market.models import InstrumentKind
@@ -63,12 +64,13 @@ def find_quote_error(
     return None
 
 
-async def disable_autopilot_rule(
-    session: AsyncSession, shop: ShopRecord, instrument_code: str
+async def disable_autopilot_rules(
+    session: AsyncSession, shop: ShopRecord, instrument_codes: list[str]
 ) -> None:
     await session.exec(
         update(AutopilotRuleRecord)
-        .filter_by(shop_id=shop.id, instrument_code=instrument_code)
+        .filter_by(shop_id=shop.id)
+        .where(col(AutopilotRuleRecord.instrument_code).in_(instrument_codes))
         .values(enabled=False)
     )
 
@@ -79,6 +81,7 @@ async def save_manual_quotes(
     """Store all of `inputs`, or raise and store none."""
     market = await load_market_snapshot(session)
     errors = {}
+    rows_by_code = {}
     for quote_input in inputs:
         code = quote_input.instrument_code
         kind = market.get_kind(code)
@@ -91,14 +94,15 @@ async def save_manual_quotes(
         )
         if error := find_quote_error(quote, market.rates.get(code), kind):
             errors[code] = error
-        await session.merge(quote)
-        await disable_autopilot_rule(session, shop, code)
+        rows_by_code[code] = quote.model_dump()
     if errors:
         raise InvalidQuotesError(errors)
+    await upsert_rows(session, ManualQuoteRecord, list(rows_by_code.values()))
+    await disable_autopilot_rules(session, shop, list(rows_by_code))
 
 
 async def withdraw_quote(session: AsyncSession, shop: ShopRecord, instrument_code: str) -> None:
     await session.exec(
         delete(ManualQuoteRecord).filter_by(shop_id=shop.id, instrument_code=instrument_code)
     )
-    await disable_autopilot_rule(session, shop, instrument_code)
+    await disable_autopilot_rules(session, shop, [instrument_code])

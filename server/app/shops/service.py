@@ -16,13 +16,15 @@ class ShopNotFoundError(NotFoundError):
     message = LocalizedText(tr="Bu işletme listede yok.", en="That shop is not listed.")
 
 
-async def list_active_shops(session: AsyncSession) -> list[Shop]:
-    records = await session.exec(
-        select(ShopRecord)
-        .where(ShopRecord.status == ShopStatus.ACTIVE)
-        .order_by(col(ShopRecord.id))
+async def list_active_shops(session: AsyncSession) -> list[dict[str, object]]:
+    """Return the fields of `Shop` as plain rows: building models is most of this read's cost."""
+    columns = [
+        getattr(ShopRecord, name).label(field.alias) for name, field in Shop.model_fields.items()
+    ]
+    rows = await session.exec(
+        select(*columns).where(ShopRecord.status == ShopStatus.ACTIVE).order_by(col(ShopRecord.id))
     )
-    return [Shop.model_validate(record) for record in records]
+    return [row._asdict() for row in rows]
 
 
 async def get_active_shop(session: AsyncSession, shop_id: UUID) -> Shop:
