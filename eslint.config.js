@@ -4,12 +4,20 @@ const prettierConfig = require('eslint-config-prettier/flat');
 const { readdirSync } = require('node:fs');
 
 // A layer imports only from itself and from the layers after it.
-const LAYERS = [['routes'], ['screens'], ['modules', 'store'], ['api', 'services', 'components'], ['theme', 'i18n']];
+const LAYERS = [
+  ['routes'],
+  ['screens'],
+  ['modules', 'store'],
+  ['api', 'services', 'components'],
+  ['theme', 'i18n'],
+];
 const TEST_FILES = ['**/*.test.*', 'src/testing/**', 'e2e/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer.map((name) => `src/${name}`),
-  from: LAYERS.slice(0, index + 1).flat().map((name) => `src/${name}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map((name) => `src/${name}`),
 }));
 const screenZones = readdirSync('src/screens').map((name) => ({
   target: `src/screens/${name}`,
@@ -19,7 +27,14 @@ const screenZones = readdirSync('src/screens').map((name) => ({
 const devZone = { target: ['src', 'index.ts'], from: ['dev', 'src/testing'] };
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/.venv', '**/dist', '**/.expo', 'dev/public', 'src/api/generated.ts']),
+  globalIgnores([
+    'server',
+    '**/.venv',
+    '**/dist',
+    '**/.expo',
+    'dev/public',
+    'src/api/generated.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {

@@ -3,7 +3,21 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 // Prefixes of the packages that ship untranspiled modules.
 const TRANSFORMED_PACKAGES = [
-  '@?react-native', '@?expo', '@react-navigation', 'standard-navigation', '@shopify', '@gorhom', 'victory-native', 'd3-', 'internmap', 'immer', '@reduxjs', 'react-redux', 'supercluster', 'kdbush', 'circle-flags',
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@gorhom',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'immer',
+  '@reduxjs',
+  'react-redux',
+  'supercluster',
+  'kdbush',
+  'circle-flags',
 ];
 
 module.exports = {
@@ -12,10 +26,17 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testEnvironment: '<rootDir>/src/testing/SkiaEnvironment.js',
-    setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
+    setupFiles: [
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, 'node_modules/react-native-reanimated/plugin/', 'node_modules/@react-native/babel-preset/'],
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      'node_modules/react-native-reanimated/plugin/',
+      'node_modules/@react-native/babel-preset/',
+    ],
     clearMocks: true,
   })),
 };

@@ -3,5 +3,7 @@ const hasFirebase = process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVI
 const UNLINKED = { platforms: { ios: null, android: null } };
 
 module.exports = {
-  dependencies: hasFirebase ? {} : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
+  dependencies: hasFirebase
+    ? {}
+    : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
 };

@@ -54,15 +54,16 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = async (
   });
 
   const result = await sendRequest(args, queryApi, extraOptions);
-  if (result.error && isTransientError(result.error)) {
+  const errorCode = getErrorResponse(result.error)?.code;
+  // An SMTP outage is a 503 from a server that is otherwise working.
+  if (result.error && isTransientError(result.error) && errorCode !== 'email_unavailable') {
     queryApi.dispatch(serverUnreachable());
   } else {
     queryApi.dispatch(
       serverResponded({ clockOffsetMs: calculateClockOffsetMs(result.meta?.response) }),
     );
   }
-  if (token && getErrorResponse(result.error)?.code === 'unauthorized')
-    queryApi.dispatch(tokenRejected(token));
+  if (token && errorCode === 'unauthorized') queryApi.dispatch(tokenRejected(token));
   return result;
 };
 

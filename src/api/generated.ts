@@ -1,18 +1,18 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "operations",
-  "market",
-  "shops",
-  "ingestion",
-  "devices",
-  "auth",
-  "profile",
-  "account",
-  "export",
-  "push",
-  "owner",
-  "polls",
-  "socket",
+  'operations',
+  'market',
+  'shops',
+  'ingestion',
+  'devices',
+  'auth',
+  'profile',
+  'account',
+  'export',
+  'push',
+  'owner',
+  'polls',
+  'socket',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -22,43 +22,35 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["operations"],
+        providesTags: ['operations'],
       }),
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/ready` }),
-        providesTags: ["operations"],
+        providesTags: ['operations'],
       }),
       listRates: build.query<ListRatesApiResponse, ListRatesApiArg>({
         query: () => ({ url: `/v1/rates` }),
-        providesTags: ["market"],
+        providesTags: ['market'],
       }),
-      listInstruments: build.query<
-        ListInstrumentsApiResponse,
-        ListInstrumentsApiArg
-      >({
+      listInstruments: build.query<ListInstrumentsApiResponse, ListInstrumentsApiArg>({
         query: () => ({ url: `/v1/instruments` }),
-        providesTags: ["market"],
+        providesTags: ['market'],
       }),
-      listRatePoints: build.query<
-        ListRatePointsApiResponse,
-        ListRatePointsApiArg
-      >({
+      listRatePoints: build.query<ListRatePointsApiResponse, ListRatePointsApiArg>({
         query: (queryArg) => ({
           url: `/v1/instruments/${encodeURIComponent(String(queryArg.code))}/history`,
           params: {
             range: queryArg.range,
           },
         }),
-        providesTags: ["market"],
+        providesTags: ['market'],
       }),
-      listBankRates: build.query<ListBankRatesApiResponse, ListBankRatesApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/v1/instruments/${encodeURIComponent(String(queryArg))}/bank-rates`,
-          }),
-          providesTags: ["market"],
-        },
-      ),
+      listBankRates: build.query<ListBankRatesApiResponse, ListBankRatesApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/instruments/${encodeURIComponent(String(queryArg))}/bank-rates`,
+        }),
+        providesTags: ['market'],
+      }),
       listInstrumentQuotes: build.query<
         ListInstrumentQuotesApiResponse,
         ListInstrumentQuotesApiArg
@@ -66,138 +58,110 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/v1/instruments/${encodeURIComponent(String(queryArg))}/quotes`,
         }),
-        providesTags: ["shops"],
+        providesTags: ['shops'],
       }),
       listShops: build.query<ListShopsApiResponse, ListShopsApiArg>({
         query: () => ({ url: `/v1/shops` }),
-        providesTags: ["shops"],
+        providesTags: ['shops'],
       }),
       getShop: build.query<GetShopApiResponse, GetShopApiArg>({
         query: (queryArg) => ({
           url: `/v1/shops/${encodeURIComponent(String(queryArg))}`,
         }),
-        providesTags: ["shops"],
+        providesTags: ['shops'],
       }),
-      listShopQuotes: build.query<
-        ListShopQuotesApiResponse,
-        ListShopQuotesApiArg
-      >({
+      listShopQuotes: build.query<ListShopQuotesApiResponse, ListShopQuotesApiArg>({
         query: (queryArg) => ({
           url: `/v1/shops/${encodeURIComponent(String(queryArg))}/quotes`,
         }),
-        providesTags: ["shops"],
+        providesTags: ['shops'],
       }),
       ingestRates: build.mutation<IngestRatesApiResponse, IngestRatesApiArg>({
         query: (queryArg) => ({
           url: `/v1/ingest/rates`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.rows,
           params: {
             skipDeviationCheck: queryArg.skipDeviationCheck,
           },
         }),
-        invalidatesTags: ["ingestion"],
+        invalidatesTags: ['ingestion'],
       }),
-      ingestBankRates: build.mutation<
-        IngestBankRatesApiResponse,
-        IngestBankRatesApiArg
-      >({
+      ingestBankRates: build.mutation<IngestBankRatesApiResponse, IngestBankRatesApiArg>({
         query: (queryArg) => ({
           url: `/v1/ingest/bank-rates`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.rows,
           params: {
             skipDeviationCheck: queryArg.skipDeviationCheck,
           },
         }),
-        invalidatesTags: ["ingestion"],
+        invalidatesTags: ['ingestion'],
       }),
-      registerDevice: build.mutation<
-        RegisterDeviceApiResponse,
-        RegisterDeviceApiArg
-      >({
+      registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
         query: (queryArg) => ({
           url: `/v1/devices`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
-        invalidatesTags: ["devices"],
+        invalidatesTags: ['devices'],
       }),
-      updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/v1/devices/current`,
-            method: "PUT",
-            body: queryArg,
-          }),
-          invalidatesTags: ["devices"],
-        },
-      ),
-      requestEmailCode: build.mutation<
-        RequestEmailCodeApiResponse,
-        RequestEmailCodeApiArg
-      >({
+      updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/devices/current`,
+          method: 'PUT',
+          body: queryArg,
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      requestEmailCode: build.mutation<RequestEmailCodeApiResponse, RequestEmailCodeApiArg>({
         query: (queryArg) => ({
           url: `/v1/auth/email-code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
-      signInWithEmail: build.mutation<
-        SignInWithEmailApiResponse,
-        SignInWithEmailApiArg
-      >({
+      signInWithEmail: build.mutation<SignInWithEmailApiResponse, SignInWithEmailApiArg>({
         query: (queryArg) => ({
           url: `/v1/auth/email-code/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
-      signInWithGoogle: build.mutation<
-        SignInWithGoogleApiResponse,
-        SignInWithGoogleApiArg
-      >({
+      signInWithGoogle: build.mutation<SignInWithGoogleApiResponse, SignInWithGoogleApiArg>({
         query: (queryArg) => ({
           url: `/v1/auth/google`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/v1/auth/sign-out`, method: "POST" }),
-        invalidatesTags: ["auth"],
+        query: () => ({ url: `/v1/auth/sign-out`, method: 'POST' }),
+        invalidatesTags: ['auth'],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/v1/me` }),
-        providesTags: ["profile"],
+        providesTags: ['profile'],
       }),
-      deleteAccount: build.mutation<
-        DeleteAccountApiResponse,
-        DeleteAccountApiArg
-      >({
-        query: () => ({ url: `/v1/me`, method: "DELETE" }),
-        invalidatesTags: ["account"],
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/v1/me`, method: 'DELETE' }),
+        invalidatesTags: ['account'],
       }),
-      updatePreferences: build.mutation<
-        UpdatePreferencesApiResponse,
-        UpdatePreferencesApiArg
-      >({
+      updatePreferences: build.mutation<UpdatePreferencesApiResponse, UpdatePreferencesApiArg>({
         query: (queryArg) => ({
           url: `/v1/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>(
-        {
-          query: () => ({ url: `/v1/me/export` }),
-          providesTags: ["export"],
-        },
-      ),
+      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
+        query: () => ({ url: `/v1/me/export` }),
+        providesTags: ['export'],
+      }),
       listAlarms: build.query<ListAlarmsApiResponse, ListAlarmsApiArg>({
         query: () => ({ url: `/v1/alarms` }),
         providesTags: [],
@@ -205,7 +169,7 @@ const injectedRtkApi = api
       saveAlarm: build.mutation<SaveAlarmApiResponse, SaveAlarmApiArg>({
         query: (queryArg) => ({
           url: `/v1/alarms/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.alarmInput,
         }),
         invalidatesTags: [],
@@ -223,51 +187,39 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/v1/spike-subscriptions/${encodeURIComponent(String(queryArg.code))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.spikeSubscriptionInput,
         }),
         invalidatesTags: [],
       }),
-      registerPushToken: build.mutation<
-        RegisterPushTokenApiResponse,
-        RegisterPushTokenApiArg
-      >({
+      registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
         query: (queryArg) => ({
           url: `/v1/push-token`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg,
         }),
-        invalidatesTags: ["push"],
+        invalidatesTags: ['push'],
       }),
-      deletePushToken: build.mutation<
-        DeletePushTokenApiResponse,
-        DeletePushTokenApiArg
-      >({
-        query: () => ({ url: `/v1/push-token`, method: "DELETE" }),
-        invalidatesTags: ["push"],
+      deletePushToken: build.mutation<DeletePushTokenApiResponse, DeletePushTokenApiArg>({
+        query: () => ({ url: `/v1/push-token`, method: 'DELETE' }),
+        invalidatesTags: ['push'],
       }),
       getOwnerShop: build.query<GetOwnerShopApiResponse, GetOwnerShopApiArg>({
         query: () => ({ url: `/v1/owner/shop` }),
-        providesTags: ["owner"],
+        providesTags: ['owner'],
       }),
-      updateOwnerShop: build.mutation<
-        UpdateOwnerShopApiResponse,
-        UpdateOwnerShopApiArg
-      >({
+      updateOwnerShop: build.mutation<UpdateOwnerShopApiResponse, UpdateOwnerShopApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg,
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
-      createOwnerShop: build.mutation<
-        CreateOwnerShopApiResponse,
-        CreateOwnerShopApiArg
-      >({
+      createOwnerShop: build.mutation<CreateOwnerShopApiResponse, CreateOwnerShopApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
         invalidatesTags: [],
@@ -280,151 +232,124 @@ const injectedRtkApi = api
             lng: queryArg.lng,
           },
         }),
-        providesTags: ["owner"],
+        providesTags: ['owner'],
       }),
       saveQuotes: build.mutation<SaveQuotesApiResponse, SaveQuotesApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/quotes`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg,
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
-      withdrawQuote: build.mutation<
-        WithdrawQuoteApiResponse,
-        WithdrawQuoteApiArg
-      >({
+      withdrawQuote: build.mutation<WithdrawQuoteApiResponse, WithdrawQuoteApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/quotes/${encodeURIComponent(String(queryArg))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
-      saveAutopilot: build.mutation<
-        SaveAutopilotApiResponse,
-        SaveAutopilotApiArg
-      >({
+      saveAutopilot: build.mutation<SaveAutopilotApiResponse, SaveAutopilotApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/autopilot`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg,
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
-      previewAutopilot: build.query<
-        PreviewAutopilotApiResponse,
-        PreviewAutopilotApiArg
-      >({
+      previewAutopilot: build.query<PreviewAutopilotApiResponse, PreviewAutopilotApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/autopilot/preview`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
         providesTags: [],
       }),
-      reorderPhotos: build.mutation<
-        ReorderPhotosApiResponse,
-        ReorderPhotosApiArg
-      >({
+      reorderPhotos: build.mutation<ReorderPhotosApiResponse, ReorderPhotosApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/photos`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg,
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/photos`,
-          method: "POST",
+          method: 'POST',
           body: queryArg,
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
       removePhoto: build.mutation<RemovePhotoApiResponse, RemovePhotoApiArg>({
         query: (queryArg) => ({
           url: `/v1/owner/shop/photos/${encodeURIComponent(String(queryArg))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["shops"],
+        invalidatesTags: ['shops'],
       }),
       listPolls: build.query<ListPollsApiResponse, ListPollsApiArg>({
         query: () => ({ url: `/v1/polls` }),
-        providesTags: ["polls"],
+        providesTags: ['polls'],
       }),
       castVote: build.mutation<CastVoteApiResponse, CastVoteApiArg>({
         query: (queryArg) => ({
           url: `/v1/polls/${encodeURIComponent(String(queryArg.id))}/vote`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.voteInput,
         }),
-        invalidatesTags: ["polls"],
+        invalidatesTags: ['polls'],
       }),
-      connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
-        {
-          query: () => ({ url: `/socket.io/` }),
-          providesTags: ["socket"],
-        },
-      ),
+      connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>({
+        query: () => ({ url: `/socket.io/` }),
+        providesTags: ['socket'],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
-export type GetHealthApiResponse =
-  /** status 200 Successful Response */ HealthStatus;
+export type GetHealthApiResponse = /** status 200 Successful Response */ HealthStatus;
 export type GetHealthApiArg = void;
-export type GetReadinessApiResponse =
-  /** status 200 Successful Response */ HealthStatus;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ HealthStatus;
 export type GetReadinessApiArg = void;
-export type ListRatesApiResponse =
-  /** status 200 Successful Response */ MarketRate[];
+export type ListRatesApiResponse = /** status 200 Successful Response */ MarketRate[];
 export type ListRatesApiArg = void;
-export type ListInstrumentsApiResponse =
-  /** status 200 Successful Response */ Instrument[];
+export type ListInstrumentsApiResponse = /** status 200 Successful Response */ Instrument[];
 export type ListInstrumentsApiArg = void;
-export type ListRatePointsApiResponse =
-  /** status 200 Successful Response */ RatePoint[];
+export type ListRatePointsApiResponse = /** status 200 Successful Response */ RatePoint[];
 export type ListRatePointsApiArg = {
   code: string;
   range?: HistoryRange;
 };
-export type ListBankRatesApiResponse =
-  /** status 200 Successful Response */ BankRate[];
+export type ListBankRatesApiResponse = /** status 200 Successful Response */ BankRate[];
 export type ListBankRatesApiArg = string;
-export type ListInstrumentQuotesApiResponse =
-  /** status 200 Successful Response */ ShopQuote[];
+export type ListInstrumentQuotesApiResponse = /** status 200 Successful Response */ ShopQuote[];
 export type ListInstrumentQuotesApiArg = string;
 export type ListShopsApiResponse = /** status 200 Successful Response */ Shop[];
 export type ListShopsApiArg = void;
 export type GetShopApiResponse = /** status 200 Successful Response */ Shop;
 export type GetShopApiArg = string;
-export type ListShopQuotesApiResponse =
-  /** status 200 Successful Response */ ShopQuote[];
+export type ListShopQuotesApiResponse = /** status 200 Successful Response */ ShopQuote[];
 export type ListShopQuotesApiArg = string;
-export type IngestRatesApiResponse =
-  /** status 200 Successful Response */ IngestionResult;
+export type IngestRatesApiResponse = /** status 200 Successful Response */ IngestionResult;
 export type IngestRatesApiArg = {
   skipDeviationCheck?: boolean;
   rows: MarketRateInput[];
 };
-export type IngestBankRatesApiResponse =
-  /** status 200 Successful Response */ IngestionResult;
+export type IngestBankRatesApiResponse = /** status 200 Successful Response */ IngestionResult;
 export type IngestBankRatesApiArg = {
   skipDeviationCheck?: boolean;
   rows: BankRateInput[];
 };
-export type RegisterDeviceApiResponse =
-  /** status 201 Successful Response */ DeviceCredentials;
+export type RegisterDeviceApiResponse = /** status 201 Successful Response */ DeviceCredentials;
 export type RegisterDeviceApiArg = DeviceInput;
 export type UpdateDeviceApiResponse = unknown;
 export type UpdateDeviceApiArg = DeviceInput;
 export type RequestEmailCodeApiResponse = unknown;
 export type RequestEmailCodeApiArg = EmailCodeRequest;
-export type SignInWithEmailApiResponse =
-  /** status 200 Successful Response */ SignInResult;
+export type SignInWithEmailApiResponse = /** status 200 Successful Response */ SignInResult;
 export type SignInWithEmailApiArg = EmailSignInRequest;
-export type SignInWithGoogleApiResponse =
-  /** status 200 Successful Response */ SignInResult;
+export type SignInWithGoogleApiResponse = /** status 200 Successful Response */ SignInResult;
 export type SignInWithGoogleApiArg = GoogleSignInRequest;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
@@ -432,14 +357,11 @@ export type GetProfileApiResponse = /** status 200 Successful Response */ User;
 export type GetProfileApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
-export type UpdatePreferencesApiResponse =
-  /** status 200 Successful Response */ User;
+export type UpdatePreferencesApiResponse = /** status 200 Successful Response */ User;
 export type UpdatePreferencesApiArg = UserPreferences;
-export type ExportAccountApiResponse =
-  /** status 200 Successful Response */ AccountExport;
+export type ExportAccountApiResponse = /** status 200 Successful Response */ AccountExport;
 export type ExportAccountApiArg = void;
-export type ListAlarmsApiResponse =
-  /** status 200 Successful Response */ Alarm[];
+export type ListAlarmsApiResponse = /** status 200 Successful Response */ Alarm[];
 export type ListAlarmsApiArg = void;
 export type SaveAlarmApiResponse = /** status 200 Successful Response */ Alarm;
 export type SaveAlarmApiArg = {
@@ -459,41 +381,30 @@ export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = PushToken;
 export type DeletePushTokenApiResponse = unknown;
 export type DeletePushTokenApiArg = void;
-export type GetOwnerShopApiResponse =
-  /** status 200 Successful Response */ OwnerShop | null;
+export type GetOwnerShopApiResponse = /** status 200 Successful Response */ OwnerShop | null;
 export type GetOwnerShopApiArg = void;
-export type UpdateOwnerShopApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type UpdateOwnerShopApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type UpdateOwnerShopApiArg = ShopInput;
-export type CreateOwnerShopApiResponse =
-  /** status 201 Successful Response */ OwnerShop;
+export type CreateOwnerShopApiResponse = /** status 201 Successful Response */ OwnerShop;
 export type CreateOwnerShopApiArg = ShopInput;
-export type GetCitySideApiResponse =
-  /** status 200 Successful Response */ CitySide;
+export type GetCitySideApiResponse = /** status 200 Successful Response */ CitySide;
 export type GetCitySideApiArg = {
   lat: number;
   lng: number;
 };
-export type SaveQuotesApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type SaveQuotesApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type SaveQuotesApiArg = QuoteInput[];
-export type WithdrawQuoteApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type WithdrawQuoteApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type WithdrawQuoteApiArg = string;
-export type SaveAutopilotApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type SaveAutopilotApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type SaveAutopilotApiArg = AutopilotInput;
-export type PreviewAutopilotApiResponse =
-  /** status 200 Successful Response */ AutopilotPreview[];
+export type PreviewAutopilotApiResponse = /** status 200 Successful Response */ AutopilotPreview[];
 export type PreviewAutopilotApiArg = AutopilotInput;
-export type ReorderPhotosApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type ReorderPhotosApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type ReorderPhotosApiArg = string[];
-export type UploadPhotoApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type UploadPhotoApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type UploadPhotoApiArg = BodyUploadPhoto;
-export type RemovePhotoApiResponse =
-  /** status 200 Successful Response */ OwnerShop;
+export type RemovePhotoApiResponse = /** status 200 Successful Response */ OwnerShop;
 export type RemovePhotoApiArg = string;
 export type ListPollsApiResponse = /** status 200 Successful Response */ Poll[];
 export type ListPollsApiArg = void;
@@ -502,11 +413,10 @@ export type CastVoteApiArg = {
   id: string;
   voteInput: VoteInput;
 };
-export type ConnectSocketApiResponse =
-  /** status 200 Successful Response */ SocketEvents;
+export type ConnectSocketApiResponse = /** status 200 Successful Response */ SocketEvents;
 export type ConnectSocketApiArg = void;
 export type HealthStatus = {
-  status: "ok";
+  status: 'ok';
 };
 export type ErrorResponse = {
   code: string;
@@ -523,8 +433,8 @@ export type MarketRate = {
   changePct: number;
   updatedAt: string;
 };
-export type InstrumentKind = "currency" | "gold";
-export type InstrumentUnit = "unit" | "gram" | "piece" | "ounce";
+export type InstrumentKind = 'currency' | 'gold';
+export type InstrumentUnit = 'unit' | 'gram' | 'piece' | 'ounce';
 export type Instrument = {
   code: string;
   kind: InstrumentKind;
@@ -540,7 +450,7 @@ export type RatePoint = {
   ts: string;
   mid: number;
 };
-export type HistoryRange = "4H" | "1D" | "1W" | "1M" | "3M" | "1Y";
+export type HistoryRange = '4H' | '1D' | '1W' | '1M' | '3M' | '1Y';
 export type BankRate = {
   bankCode: string;
   bankName: string;
@@ -549,7 +459,7 @@ export type BankRate = {
   sell: number | null;
   updatedAt: string | null;
 };
-export type QuoteSource = "manual" | "autopilot";
+export type QuoteSource = 'manual' | 'autopilot';
 export type ShopQuote = {
   shopId: string;
   instrumentCode: string;
@@ -558,8 +468,8 @@ export type ShopQuote = {
   source: QuoteSource;
   updatedAt: string;
 };
-export type ShopType = "exchange" | "jeweler";
-export type CitySide = "european" | "anatolian";
+export type ShopType = 'exchange' | 'jeweler';
+export type CitySide = 'european' | 'anatolian';
 export type DayHours = {
   /** 0 is Monday. */
   day: number;
@@ -582,15 +492,15 @@ export type Shop = {
   photos: string[];
 };
 export type RejectionReason =
-  | "malformed_row"
-  | "unknown_instrument"
-  | "unknown_bank"
-  | "invalid_price"
-  | "buy_above_sell"
-  | "duplicate_timestamp"
-  | "outdated_timestamp"
-  | "future_timestamp"
-  | "outlier";
+  | 'malformed_row'
+  | 'unknown_instrument'
+  | 'unknown_bank'
+  | 'invalid_price'
+  | 'buy_above_sell'
+  | 'duplicate_timestamp'
+  | 'outdated_timestamp'
+  | 'future_timestamp'
+  | 'outlier';
 export type RejectedRow = {
   /** Zero-based index of the row in the request. */
   index: number;
@@ -623,8 +533,8 @@ export type DeviceCredentials = {
   deviceId: string;
   deviceToken: string;
 };
-export type DevicePlatform = "ios" | "android";
-export type Language = "tr" | "en";
+export type DevicePlatform = 'ios' | 'android';
+export type Language = 'tr' | 'en';
 export type DeviceInput = {
   platform: DevicePlatform;
   appVersion: string;
@@ -633,8 +543,8 @@ export type DeviceInput = {
 export type EmailCodeRequest = {
   email: string;
 };
-export type Theme = "system" | "light" | "dark";
-export type UserRole = "user" | "owner" | "moderator";
+export type Theme = 'system' | 'light' | 'dark';
+export type UserRole = 'user' | 'owner' | 'moderator';
 export type User = {
   locale: Language;
   theme: Theme;
@@ -678,13 +588,13 @@ export type Device = {
   id: string;
   lastSeenAt: string;
 };
-export type PushEnvironment = "production" | "sandbox";
+export type PushEnvironment = 'production' | 'sandbox';
 export type PushToken = {
   token: string;
   platform: DevicePlatform;
   environment: PushEnvironment;
 };
-export type ShopStatus = "pending" | "active" | "suspended";
+export type ShopStatus = 'pending' | 'active' | 'suspended';
 export type AutopilotRule = {
   instrumentCode: string;
   buyMarginPct: number;
@@ -712,9 +622,9 @@ export type OwnerShop = {
   /** Instruments whose autopilot prices cross, or that have no market rate. */
   withheldCodes: string[];
 };
-export type PriceSide = "buy" | "sell";
-export type AlarmDirection = "above" | "below";
-export type AlarmState = "active" | "triggered" | "paused" | "deleted";
+export type PriceSide = 'buy' | 'sell';
+export type AlarmDirection = 'above' | 'below';
+export type AlarmState = 'active' | 'triggered' | 'paused' | 'deleted';
 export type Alarm = {
   instrumentCode: string;
   side: PriceSide;
@@ -787,7 +697,7 @@ export type AutopilotPreview = {
 export type BodyUploadPhoto = {
   file: Blob;
 };
-export type PollCategory = "currency" | "gold" | "event";
+export type PollCategory = 'currency' | 'gold' | 'event';
 export type PollOption = {
   labelTr: string;
   labelEn: string;
@@ -813,9 +723,9 @@ export type QuoteUpdate = {
   quotes: ShopQuote[];
 };
 export type SocketEvents = {
-  "rate:update": MarketRate[];
-  "quote:update": QuoteUpdate;
-  "alarm:sync": Alarm;
+  'rate:update': MarketRate[];
+  'quote:update': QuoteUpdate;
+  'alarm:sync': Alarm;
 };
 export const {
   useGetHealthQuery,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GAP, SCREEN_GUTTER } from '../theme/layout';
 import { GroupedRow } from './Card';
+import { KeyboardAwareContainer } from './KeyboardAwareContainer';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -38,6 +39,7 @@ export function GroupedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      renderScrollComponent={KeyboardAwareContainer}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
     />

@@ -1,13 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { GAP, layout } from '../theme/layout';
+import { KeyboardAwareContainer } from './KeyboardAwareContainer';
 import { ScreenFooter } from './ScreenFooter';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
-
-// Room between the focused field and the keyboard for the field's error and the footer.
-const KEYBOARD_CLEARANCE = 130;
 
 interface ScrollContentProps extends PropsWithChildren {
   footer?: ReactNode;
@@ -20,8 +17,7 @@ export function ScrollContent({ footer, onRefresh, children }: ScrollContentProp
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+      <KeyboardAwareContainer
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={layout.fill}
@@ -32,7 +28,7 @@ export function ScrollContent({ footer, onRefresh, children }: ScrollContentProp
         ]}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </KeyboardAwareContainer>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </>
   );

@@ -61,11 +61,20 @@ try {
     ),
     EXPECTED_ANDROID_PERMISSIONS,
   );
-  const xcodeProject = readdirSync(path.join(projectDirectory, 'ios')).find((name) => name.endsWith('.xcodeproj'));
-  const findUsageKeys = (filePath: string): string[] => findMatches(`ios/${xcodeProject?.replace('.xcodeproj', '')}/${filePath}`, /NS\w+UsageDescription/g);
+  const xcodeProject = readdirSync(path.join(projectDirectory, 'ios')).find((name) =>
+    name.endsWith('.xcodeproj'),
+  );
+  const findUsageKeys = (filePath: string): string[] =>
+    findMatches(
+      `ios/${xcodeProject?.replace('.xcodeproj', '')}/${filePath}`,
+      /NS\w+UsageDescription/g,
+    );
   assert.deepEqual(findUsageKeys('Info.plist'), [DEV_CLIENT_USAGE_KEY, ...EXPECTED_IOS_USAGE_KEYS]);
   for (const language of ['en', 'tr']) {
-    assert.deepEqual(findUsageKeys(`Supporting/${language}.lproj/InfoPlist.strings`), EXPECTED_IOS_USAGE_KEYS);
+    assert.deepEqual(
+      findUsageKeys(`Supporting/${language}.lproj/InfoPlist.strings`),
+      EXPECTED_IOS_USAGE_KEYS,
+    );
   }
   console.log('Native projects declare only the expected permissions');
 } finally {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
-import { useIsOnline } from '../connection/connectionSlice';
+import { useResyncCount } from '../connection/connectionSlice';
 import { selectLastRateTime } from '../rates/ratesSlice';
 import { selectCallerToken } from '../session/sessionSlice';
 import { calculateRemainingPct } from './alarmRules';
@@ -18,17 +18,16 @@ function selectReachedTime(state: RootState): number | null {
   return hasReachedAlarm ? selectLastRateTime(state) : null;
 }
 
-/** Syncs on connection, on a change of caller, after an edit, and when a rate reaches a target. */
+/** Syncs at launch, on a resync, on a change of caller, after an edit, and when a rate reaches a target. */
 export function useAlarmSync(): void {
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
+  const resyncCount = useResyncCount();
   const callerToken = useAppSelector(selectCallerToken);
   const newestEditId = useAppSelector((state) => selectOwnQueue(state).at(-1)?.editId);
   // A guest has no `alarm:sync` events, so this is how a guest's open screen learns of a trigger.
   const reachedTime = useAppSelector(selectReachedTime);
 
   useEffect(() => {
-    // An edit is also tried without the socket, because some networks block only WebSockets.
-    if (isOnline || newestEditId) void dispatch(syncAlarms());
-  }, [callerToken, dispatch, isOnline, newestEditId, reachedTime]);
+    void dispatch(syncAlarms());
+  }, [callerToken, dispatch, resyncCount, newestEditId, reachedTime]);
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createRate, createTimestamp, NOW } from '../../../dev/inMemory/fixtures';
+import { createQuote, createRate, createTimestamp, NOW } from '../../../dev/inMemory/fixtures';
 import { createTestServices } from '../../testing/createTestServices';
 import { pressButton } from '../../testing/interactions';
 import {
@@ -75,4 +75,31 @@ it('judges ages by server time when the phone clock is wrong', async () => {
   await renderApp({ services, path: 'instruments/USD' });
 
   expect(screen.getAllByText(/just now/)).toHaveLength(3);
+});
+
+it('drops the best shop after 31 silent minutes and recovers when the feed returns', async () => {
+  const { socket } = await renderApp({ path: 'finder' });
+  jest.setSystemTime(NOW + 31 * 60_000);
+  await advanceTime(10_000);
+  expect(screen.getByText('No current prices')).toBeOnTheScreen();
+
+  const updatedAt = new Date().toISOString();
+  act(() => {
+    socket.listeners.onRateUpdate([createRate({ updatedAt })]);
+    socket.listeners.onQuoteUpdate({ room: 'quotes:USD', quotes: [createQuote({ updatedAt })] });
+  });
+  await advanceTime();
+
+  expect(screen.getByLabelText('Best price')).toHaveTextContent(/Lale Döviz/);
+  expect(screen.queryByText(/Market data is delayed/)).not.toBeOnTheScreen();
+});
+
+it('retries a route that keeps failing once per 15 seconds', async () => {
+  const services = createTestServices();
+  services.http.handleRoute('PUT /v1/devices/current', () => new Response('', { status: 500 }));
+  await renderApp({ services });
+
+  await advanceTime(15_000);
+
+  expect(services.http.findRequests('PUT /v1/devices/current')).toHaveLength(2);
 });

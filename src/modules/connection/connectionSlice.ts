@@ -9,19 +9,29 @@ export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 interface ConnectionState {
   isNetworkConnected: boolean;
   socketStatus: ConnectionStatus;
+  /** The most recent request failed. */
   hasRequestFailed: boolean;
+  /** Some request has failed since the last resync, whether or not a later one succeeded. */
+  needsResync: boolean;
+  resyncCount: number;
 }
 
 const initialState: ConnectionState = {
   isNetworkConnected: true,
   socketStatus: 'connecting',
   hasRequestFailed: false,
+  needsResync: false,
+  resyncCount: 0,
 };
 
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState,
   reducers: {
+    resyncStarted(state) {
+      state.needsResync = false;
+      state.resyncCount += 1;
+    },
     networkChanged(state, { payload }: PayloadAction<boolean>) {
       state.isNetworkConnected = payload;
     },
@@ -32,11 +42,12 @@ export const connectionSlice = createSlice({
   extraReducers(builder) {
     builder.addMatcher(isAnyOf(serverResponded, serverUnreachable), (state, action) => {
       state.hasRequestFailed = serverUnreachable.match(action);
+      state.needsResync ||= state.hasRequestFailed;
     });
   },
 });
 
-export const { networkChanged, socketStatusChanged } = connectionSlice.actions;
+export const { resyncStarted, networkChanged, socketStatusChanged } = connectionSlice.actions;
 
 export function selectConnectionStatus({ connection }: RootState): ConnectionStatus {
   return connection.isNetworkConnected && !connection.hasRequestFailed
@@ -48,7 +59,7 @@ export function useIsOffline(): boolean {
   return useAppSelector((state) => selectConnectionStatus(state) === 'offline');
 }
 
-/** Not the negation of `useIsOffline`: both are false while the socket is connecting. */
-export function useIsOnline(): boolean {
-  return useAppSelector((state) => selectConnectionStatus(state) === 'online');
+/** A dependency for effects that send data: it changes whenever a failed send should be repeated. */
+export function useResyncCount(): number {
+  return useAppSelector((state) => state.connection.resyncCount);
 }

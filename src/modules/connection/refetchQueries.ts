@@ -3,10 +3,12 @@ import { useCallback } from 'react';
 import { addTagTypes, api } from '../../api/generated';
 import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch } from '../../store/hooks';
+import { resyncStarted } from './connectionSlice';
 
-/** Refetches every query that is in use, and resolves when all have settled. */
+/** Repeats unsent writes and refetches every query in use. Resolves when the queries have settled. */
 export function refetchQueries(): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    dispatch(resyncStarted());
     dispatch(api.util.invalidateTags([...addTagTypes]));
     await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   };

@@ -17,7 +17,7 @@ export function useLiveConnection(): void {
   const { network, socket } = useServices();
   const isForeground = useIsForeground();
   const isNetworkConnected = useAppSelector((state) => state.connection.isNetworkConnected);
-  const hasRequestFailed = useAppSelector((state) => state.connection.hasRequestFailed);
+  const needsResync = useAppSelector((state) => state.connection.needsResync);
   const sessionToken = useAppSelector((state) => state.session.account?.sessionToken);
   const hasMissedUpdatesRef = useRef(false);
   const shouldConnect = isForeground && isNetworkConnected;
@@ -53,8 +53,8 @@ export function useLiveConnection(): void {
   }, [dispatch, sessionToken, shouldConnect, socket]);
 
   useEffect(() => {
-    if (!shouldConnect || !hasRequestFailed) return;
+    if (!shouldConnect || !needsResync) return;
     const timer = setInterval(() => dispatch(refetchQueries()), FAILED_REQUEST_RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [dispatch, hasRequestFailed, shouldConnect]);
+  }, [dispatch, needsResync, shouldConnect]);
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { api, useDeletePushTokenMutation } from '../../api/generated';
 import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useIsOnline } from '../connection/connectionSlice';
+import { useResyncCount } from '../connection/connectionSlice';
 import { useIsForeground } from '../connection/useIsForeground';
 import { checkPermission, usePermissionStatus } from '../permissions/permissionsSlice';
 import { selectCallerToken } from '../session/sessionSlice';
@@ -22,11 +22,11 @@ function registerPushToken(): AppThunk<Promise<void>> {
   };
 }
 
-/** Sends the push token on every connection, which also covers a token that has changed. */
+/** Sends the push token at launch and on every resync, which also covers a token that has changed. */
 export function usePushRegistration(): void {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
-  const isOnline = useIsOnline();
+  const resyncCount = useResyncCount();
   const callerToken = useAppSelector(selectCallerToken);
   const isPushEnabled = useAppSelector((state) => state.preferences.isPushEnabled);
   const isGranted = usePermissionStatus('notifications') === 'granted';
@@ -37,7 +37,7 @@ export function usePushRegistration(): void {
   }, [dispatch, isForeground]);
 
   useEffect(() => {
-    if (!isOnline || !callerToken || !isGranted) return;
+    if (!callerToken || !isGranted) return;
     void (isPushEnabled ? dispatch(registerPushToken()) : deletePushToken());
-  }, [callerToken, deletePushToken, dispatch, isGranted, isOnline, isPushEnabled]);
+  }, [callerToken, deletePushToken, dispatch, isGranted, resyncCount, isPushEnabled]);
 }

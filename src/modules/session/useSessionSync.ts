@@ -6,15 +6,15 @@ import {
   useUpdatePreferencesMutation,
 } from '../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useIsOnline } from '../connection/connectionSlice';
+import { useResyncCount } from '../connection/connectionSlice';
 import { useOnboardingStep } from '../onboarding/onboardingSlice';
 import { useUser } from './sessionSlice';
 import { syncDevice } from './syncDevice';
 
-/** Sends what the server has not heard yet, each time the connection is established. */
+/** Sends what the server has not heard yet, at launch and on every resync. */
 export function useSessionSync(): void {
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
+  const resyncCount = useResyncCount();
   const hasPassedAgeGate = useOnboardingStep() !== 'ageGate';
   const isSignedIn = useUser() !== null;
   const { deviceToken, pendingSignOutToken } = useAppSelector((state) => state.session);
@@ -25,15 +25,14 @@ export function useSessionSync(): void {
   useGetProfileQuery(undefined, { skip: !isSignedIn || hasUnsentChanges });
 
   useEffect(() => {
-    if (isOnline && hasPassedAgeGate) dispatch(syncDevice());
-  }, [deviceToken, dispatch, hasPassedAgeGate, isOnline, language]);
+    if (hasPassedAgeGate) dispatch(syncDevice());
+  }, [deviceToken, dispatch, hasPassedAgeGate, resyncCount, language]);
 
   useEffect(() => {
-    if (isOnline && pendingSignOutToken) void signOut();
-  }, [isOnline, pendingSignOutToken, signOut]);
+    if (pendingSignOutToken) void signOut();
+  }, [resyncCount, pendingSignOutToken, signOut]);
 
   useEffect(() => {
-    if (isOnline && isSignedIn && hasUnsentChanges)
-      void updatePreferences({ locale: language, theme });
-  }, [hasUnsentChanges, isOnline, isSignedIn, language, theme, updatePreferences]);
+    if (isSignedIn && hasUnsentChanges) void updatePreferences({ locale: language, theme });
+  }, [hasUnsentChanges, resyncCount, isSignedIn, language, theme, updatePreferences]);
 }

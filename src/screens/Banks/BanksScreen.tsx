@@ -21,6 +21,7 @@ import {
   useInstrumentLabels,
 } from '../../modules/instruments/instrumentLabels';
 import { InstrumentPicker } from '../../modules/instruments/InstrumentPicker';
+import { TradeDirectionToggle } from '../../modules/preferences/TradeDirectionToggle';
 import { getBestQuote } from '../../modules/quotes/rankQuotes';
 import { MarketDataFallbackScreen } from '../../modules/rates/MarketDataFallback';
 import { useServerNow } from '../../modules/time/clockSlice';
@@ -51,6 +52,7 @@ function BankTable({ instrument, onSelectInstrument }: BankTableProps): ReactEle
   return (
     <ScrollContent onRefresh={refetch}>
       <ConnectionBanner />
+      <TradeDirectionToggle />
       <View style={styles.instruments}>
         <ChipScroller>
           <InstrumentPicker instrument={instrument} onSelect={onSelectInstrument} />
