@@ -73,3 +73,19 @@ test('markets without data', async ({ phone, page, server, captureScreenshot }) 
   await phone.getControl('progressbar').waitFor();
   await captureScreenshot('markets-loading');
 });
+
+test('delayed feed and failed render', async ({ phone, page, server, captureScreenshot }) => {
+  const rates = await server.sendRequest('GET', '/v1/rates');
+  const updatedAt = new Date(Date.now() - 6 * 60_000).toISOString();
+  await page.route('**/v1/rates', (route) =>
+    route.fulfill({ json: rates.map((rate) => ({ ...rate, updatedAt })) }),
+  );
+  await phone.openApp();
+  await phone.getText(phone.t('connection.feedDelayed')).waitFor();
+  await captureScreenshot('markets-feed-delayed');
+
+  await page.route('**/v1/polls', (route) => route.fulfill({ json: {} }));
+  await phone.openTab(phone.t('tabs.More'));
+  await phone.getText(phone.t('common.crashTitle')).waitFor();
+  await captureScreenshot('recovery');
+});

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test } from '../support/fixtures';
 
 test('map and shop detail', async ({ phone, server, captureScreenshot }) => {
@@ -19,6 +21,15 @@ test('map and shop detail', async ({ phone, server, captureScreenshot }) => {
   await captureScreenshot('map-located');
   await phone.pressButton(t('map.showList'));
   await captureScreenshot('map-list');
+  await phone.pressButton(t('map.showMap'));
+  await expect(async () => {
+    await phone
+      .getControl('img', /^\d\d /)
+      .first()
+      .dispatchEvent('click');
+    await phone.getText(t('map.clusterShops')).waitFor({ timeout: 2000 });
+  }).toPass();
+  await captureScreenshot('map-cluster-list');
 });
 
 test('map and shop states', async ({ phone, captureScreenshot }) => {

@@ -34,3 +34,20 @@ test(
     await expect(otherPhone.getText('Sell rises to 3,000.00')).toBeVisible();
   },
 );
+
+test('an alarm created offline is sent when the connection returns', async ({
+  phone,
+  context,
+  server,
+}) => {
+  const token = await server.createSessionToken('user@example.com');
+  await context.setOffline(true);
+  await phone.createAlarm('Euro', '38');
+  await expect(phone.getText('Not synced yet')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect
+    .poll(() => server.sendRequest('GET', '/v1/alarms', undefined, token))
+    .toHaveLength(2);
+});

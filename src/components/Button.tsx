@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { TONES } from '../theme/colors';
-import { layout, MIN_TOUCH_SIZE, RADIUS } from '../theme/layout';
+import { layout, MIN_TOUCH_SIZE, RADIUS, useIsCompact } from '../theme/layout';
 import { useColors } from '../theme/ThemeContext';
 import { AccentGradient } from './AccentGradient';
 import { AppText } from './AppText';
@@ -37,6 +37,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  // Medium buttons stand side by side, and their labels matter more than their icons.
+  const isIconHidden = useIsCompact() && size === 'medium';
   const { foreground, background } = isDisabled ? TONES.neutral : VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -48,7 +50,7 @@ export function Button({
     >
       {variant === 'primary' && !isDisabled && <AccentGradient />}
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={17} color={foreground} />}
+      {icon && !isLoading && !isIconHidden && <Icon name={icon} size={17} color={foreground} />}
       <AppText
         variant={size === 'large' ? 'price' : 'bodyStrong'}
         color={foreground}

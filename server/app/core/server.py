@@ -19,12 +19,15 @@ def run_server(app: FastAPI, settings: Settings) -> None:
     # collector would rescan every open connection many times during one broadcast.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    print(f"Starting Rayiç on http://{settings.api_host}:{settings.api_port}", flush=True)
     uvicorn.run(
         app,
         host=settings.api_host,
         port=settings.api_port,
         forwarded_allow_ips=settings.trusted_proxies,
         access_log=False,
+        # At the info level, uvicorn logs the IP address of every socket.
+        log_level="warning",
         # uvloop accepts one connection per loop iteration, so under load new ones wait for seconds.
         loop="asyncio",
         ws_max_size=MAX_CLIENT_MESSAGE_BYTES,

@@ -23,7 +23,7 @@ export function InstrumentIdentity({
   const isCompact = useIsCompact();
   return (
     <RowLead>
-      <InstrumentIcon instrumentCode={instrument.code} size={isCompact ? 26 : 34} />
+      {!isCompact && <InstrumentIcon instrumentCode={instrument.code} />}
       <View style={layout.fill}>
         <AppText variant="bodyStrong">{labels.title}</AppText>
         <Caption>{subtitle ?? labels.subtitle}</Caption>

@@ -11,7 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../i18n/useLanguage';
-import { layout, MIN_TOUCH_SIZE, RADIUS } from '../../theme/layout';
+import { layout, MIN_TOUCH_SIZE, RADIUS, useIsCompact } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { useInstruments } from './catalogueSlice';
 import { InstrumentIcon } from './InstrumentIcon';
@@ -98,6 +98,7 @@ export function InstrumentPicker({
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, title } = useInstrumentLabels(instrument);
+  const isCompact = useIsCompact();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -106,7 +107,7 @@ export function InstrumentPicker({
         onPress={() => setIsOpen(true)}
         style={styles.pill}
       >
-        <InstrumentIcon instrumentCode={instrument.code} size={26} />
+        {!isCompact && <InstrumentIcon instrumentCode={instrument.code} size={26} />}
         <AppText variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
           {title}
         </AppText>

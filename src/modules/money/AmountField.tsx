@@ -61,12 +61,12 @@ export function AmountField({
           <AppTextInput
             {...inputProps}
             aria-label={label}
-            placeholder="0"
+            placeholder="–"
             maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
             variant={variant}
           />
         </View>
-        {children}
+        <View style={[layout.tightRow, layout.shrink]}>{children}</View>
       </View>
       <FieldError message={errorMessage} />
     </View>

@@ -73,7 +73,6 @@ export function ShopQuoteRow({
             <OpenStatus hours={shop.hours} /> ·{' '}
             {joinDetails(distanceLabel, formatAge(quote.updatedAt, now, t))}
           </Caption>
-          {detail && <Caption>{detail}</Caption>}
         </View>
       </RowLead>
       <View style={layout.alignEnd}>
@@ -88,10 +87,16 @@ export function ShopQuoteRow({
           <Caption>{isFresh ? difference : t('shop.outdated')}</Caption>
         )}
       </View>
+      {detail && (
+        <Caption align="right" style={styles.detail}>
+          {detail}
+        </Caption>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  detail: { width: '100%' },
   bestRow: { backgroundColor: colors.positiveSurface },
 }));

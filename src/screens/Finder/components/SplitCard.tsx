@@ -62,5 +62,5 @@ export function SplitCard({
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginVertical: -4 },
+  link: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 });
