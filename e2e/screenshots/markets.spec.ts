@@ -22,8 +22,7 @@ test('markets, instrument detail and finder', async ({
   await phone.getControl('searchbox').fill('usd');
 
   await phone.pressButton(/^(US Dollar|ABD Doları)/);
-  await page.locator('canvas').waitFor();
-  await phone.dragAcross(page.locator('canvas'));
+  await phone.showCrosshair();
   await captureScreenshot('instrument-detail');
   await page.mouse.up();
   await page.mouse.wheel(0, 20_000);

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createI18n } from '../../src/i18n/createI18n';
@@ -91,12 +91,17 @@ export class Phone {
     await this.getControl('textbox', name).last().fill(text);
   }
 
-  /** Drags right from the centre of `target` and keeps the pointer down. */
-  async dragAcross(target: Locator) {
-    const { x, y, width, height } = (await target.boundingBox())!;
-    await this.page.mouse.move(x + width / 2, y + height / 2);
-    await this.page.mouse.down();
-    await this.page.mouse.move(x + width * 0.65, y + height / 2, { steps: 10 });
+  /** Drags right from the centre of the chart and keeps the pointer down. */
+  async showCrosshair() {
+    // The canvas exists a moment before the chart is laid out and accepts a gesture.
+    await expect(async () => {
+      const { x, y, width, height } = (await this.page.locator('canvas').boundingBox())!;
+      await this.page.mouse.up();
+      await this.page.mouse.move(x + width / 2, y + height / 2);
+      await this.page.mouse.down();
+      await this.page.mouse.move(x + width * 0.65, y + height / 2, { steps: 10 });
+      await this.getText(/^[\d.,]+ · \d\d:\d\d$/).waitFor({ timeout: 2000 });
+    }).toPass();
   }
 
   /** Completes the email and code screens, reading the code from the fake mailbox. */

@@ -35,12 +35,13 @@ test(
   },
 );
 
-test('dragging across the chart shows the price under the crosshair', async ({ phone }) => {
+test('the crosshair keeps its price through a market update', async ({ phone, server }) => {
   await phone.openApp('/instruments/USD');
   const chart = phone.getControl('img', /^Price chart/);
-  await chart.locator('canvas').waitFor();
+  await phone.showCrosshair();
 
-  await phone.dragAcross(chart);
+  await server.setRate('USD', 34.5, 34.6);
+  await phone.getText('₺34.6000').waitFor();
 
   await expect(chart).toHaveText(/3\d\.\d{4} · \d\d:\d\d/);
 });

@@ -25,7 +25,11 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...(shrinksToFit && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+      {...(shrinksToFit && {
+        numberOfLines: 1,
+        adjustsFontSizeToFit: true,
+        maxFontSizeMultiplier: 1.3,
+      })}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -19,7 +19,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   return (
     <View style={[layout.tightRow, styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground}>
+      <AppText variant="captionStrong" color={foreground} style={layout.shrink}>
         {label}
       </AppText>
     </View>

@@ -21,6 +21,15 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: GAP,
   },
+  /** The trailing figures of a list row, which wrap at a large font scale. */
+  figures: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP,
+  },
   stack: { gap: GAP },
   center: { alignItems: 'center', justifyContent: 'center' },
   alignEnd: { alignItems: 'flex-end' },

@@ -55,13 +55,20 @@ interface PriceChartProps {
   describePoint: (point: ChartPoint) => string;
 }
 
-export function PriceChart({ points, describePoint }: PriceChartProps): ReactElement | null {
+export function PriceChart({
+  points: livePoints,
+  describePoint,
+}: PriceChartProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const { state: pressState, isActive } = useChartPressState({ x: 0, y: { mid: 0 } });
   const { matchedIndex } = pressState;
   const [activeIndex, setActiveIndex] = useState(-1);
+
+  // victory-native cancels a press when its data changes, so live updates wait for the release.
+  const [points, setPoints] = useState(livePoints);
+  if (!isActive && points !== livePoints) setPoints(livePoints);
 
   useAnimatedReaction(
     () => matchedIndex.get(),

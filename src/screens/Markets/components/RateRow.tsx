@@ -55,7 +55,7 @@ export const RateRow = memo(function RateRow({
       {rate && <PriceHighlight price={rate.sell} />}
       <InstrumentIdentity instrument={instrument} subtitle={joinDetails(subtitle, note)} />
       {rate ? (
-        <View style={layout.row}>
+        <View style={layout.figures}>
           <View style={layout.alignEnd}>
             <AppText variant="price">{formatPrice(rate[mainSide], instrument.kind)}</AppText>
             <Caption>{describePrice(otherSide)}</Caption>

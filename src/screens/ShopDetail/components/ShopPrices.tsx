@@ -35,7 +35,7 @@ function PriceRow({
         instrument={instrument}
         subtitle={joinDetails(formatAge(quote.updatedAt, now, t), !isFresh && t('shop.outdated'))}
       />
-      <View style={layout.row}>
+      <View style={layout.figures}>
         {PRICE_SIDES.map((side) => {
           const price = formatPrice(quote[side], instrument.kind);
           return (
