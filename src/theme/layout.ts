@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 export const SCREEN_GUTTER = 14;
 export const GAP = 10;
-export const ROW_HEIGHT = 60;
+const ROW_HEIGHT = 60;
 export const MIN_TOUCH_SIZE = 44;
 
 export const RADIUS = { badge: 8, control: 12, card: 16, panel: 20, sheet: 24, pill: 999 } as const;

@@ -8,7 +8,7 @@ import type { RootState } from '../../store/rootReducer';
 import { selectConnectionStatus } from '../connection/connectionSlice';
 import { selectServerNow } from '../time/clockSlice';
 
-export const RATE_MAX_AGE_MS = 5 * 60_000;
+const RATE_MAX_AGE_MS = 5 * 60_000;
 
 interface RatesState {
   byCode: Record<string, MarketRate>;
