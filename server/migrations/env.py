@@ -5,7 +5,7 @@ from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import Connection, TypeDecorator
 
-from app.core.database import create_engine
+from app.core.migrations import run_on_connection
 from app.core.settings import DatabaseSettings, load_settings
 from app.metadata import load_metadata
 
@@ -23,12 +23,7 @@ def run_migrations(connection: Connection) -> None:
         context.run_migrations()
 
 
-async def main() -> None:
-    database_url = context.config.attributes.get("database_url")
-    engine = create_engine(database_url or load_settings(DatabaseSettings).database_url)
-    async with engine.connect() as connection:
-        await connection.run_sync(run_migrations)
-    await engine.dispose()
-
-
-asyncio.run(main())
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
+asyncio.run(run_on_connection(database_url, run_migrations))

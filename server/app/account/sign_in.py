@@ -53,7 +53,8 @@ async def resolve_google_user(
 ) -> UserRecord:
     if user := await find_user(session, google_subject=identity.subject):
         return user
-    if not identity.is_email_authoritative and await find_user(session, email=identity.email):
+    # Otherwise a former holder of the address would share an account with its present holder.
+    if not identity.is_email_authoritative:
         raise EmailSignInRequiredError
     user = await resolve_email_user(session, identity.email, sign_up)
     user.google_subject = identity.subject

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.alarms.models import AlarmDirection, PriceSide
 from app.alarms.realtime import AlarmChanged
 from app.alarms.schemas import Alarm
+from app.alarms.service import lock_bulk_alarm_writes
 from app.core.clock import get_current_time
 from app.core.database import execute_sql
 from app.core.events import publish_after_commit
@@ -81,6 +82,7 @@ def create_alarm_notification(change: AlarmChanged, instrument: Instrument) -> N
 async def evaluate_alarms(
     session: AsyncSession, rates: list[MarketRate], instruments: Mapping[str, Instrument]
 ) -> None:
+    await lock_bulk_alarm_writes(session)
     rows = await execute_sql(
         session,
         TRIGGER_ALARMS_SQL,

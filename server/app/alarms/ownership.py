@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.alarms.models import AlarmRecord, AlarmState, SpikeSubscriptionRecord
 from app.alarms.realtime import publish_alarm_change
-from app.alarms.service import MAX_ACTIVE_ALARM_COUNT, lock_owner_alarms
+from app.alarms.service import MAX_ACTIVE_ALARM_COUNT, lock_bulk_alarm_writes, lock_owner_alarms
 from app.alarms.subscriptions import list_spike_subscriptions, save_spike_subscription
 
 
@@ -31,6 +31,7 @@ async def move_guest_data(session: AsyncSession, device_id: UUID, user_id: UUID)
 
     await lock_owner_alarms(session, device_id)
     await lock_owner_alarms(session, user_id)
+    await lock_bulk_alarm_writes(session)
     # Of two equal alarms the earlier one is kept: active before inactive, the account's first.
     alarms = await session.exec(
         select(AlarmRecord)
@@ -63,5 +64,6 @@ async def move_guest_data(session: AsyncSession, device_id: UUID, user_id: UUID)
 
 
 async def delete_owner_data(session: AsyncSession, owner_id: UUID) -> None:
+    await lock_bulk_alarm_writes(session)
     await session.exec(delete(AlarmRecord).filter_by(owner_id=owner_id))
     await session.exec(delete(SpikeSubscriptionRecord).filter_by(owner_id=owner_id))

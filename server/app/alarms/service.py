@@ -52,6 +52,11 @@ async def lock_owner_alarms(session: AsyncSession, owner_id: UUID) -> None:
     await acquire_advisory_lock(session, f"alarms:{owner_id}")
 
 
+async def lock_bulk_alarm_writes(session: AsyncSession) -> None:
+    """Serialise the writers of many alarm rows, which would deadlock on their row order."""
+    await acquire_advisory_lock(session, "bulk_alarm_writes")
+
+
 async def list_alarms(session: AsyncSession, owner_id: UUID) -> list[Alarm]:
     records = await session.exec(
         select(AlarmRecord)

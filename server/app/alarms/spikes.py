@@ -27,6 +27,7 @@ SPIKE_BODY = LocalizedText(
 )
 
 # For each point whose instrument is not in its cooldown: the newest point 5 to 10 minutes older.
+# The old points of a feed that is catching up are no news, and must not start a cooldown.
 REFERENCE_MIDS_SQL = text("""
     SELECT point.number - 1, reference.mid
     FROM unnest(CAST(:instrument_codes AS text[]), CAST(:timestamps AS timestamptz[]))
@@ -37,7 +38,7 @@ REFERENCE_MIDS_SQL = text("""
             AND ts BETWEEN point.ts - INTERVAL '10 minutes' AND point.ts - INTERVAL '5 minutes'
         ORDER BY ts DESC LIMIT 1
     ) AS reference
-    WHERE point.instrument_code NOT IN (
+    WHERE point.ts + INTERVAL '5 minutes' >= :now AND point.instrument_code NOT IN (
         SELECT instrument_code FROM spike_cooldown WHERE expires_at > :now
     )
 """)

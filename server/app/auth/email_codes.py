@@ -98,9 +98,15 @@ class EmailCodeSender:
         try:
             await self._email_sender.send_email(Email(email, subject, body))
         except EmailUnavailableError:
-            # Retries during an outage must not lock the user out once it ends.
+            # Retries during an outage must not lock the user out, nor grant extra guesses.
             async with self._database.begin_transaction() as session:
-                await EMAIL_ADDRESS_LIMIT.refund_request(session, record.email_hash)
+                failed_attempt_count = await session.scalar(
+                    delete(EmailCodeRecord)
+                    .filter_by(email_hash=record.email_hash, code_hash=record.code_hash)
+                    .returning(col(EmailCodeRecord.failed_attempt_count))
+                )
+                if failed_attempt_count == 0:
+                    await EMAIL_ADDRESS_LIMIT.refund_request(session, record.email_hash)
             raise
 
 

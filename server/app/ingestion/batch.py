@@ -34,13 +34,12 @@ RowT = TypeVar("RowT", bound=RateInput)
 
 # These either belong to no series or are the normal outcome of a replayed batch.
 UNRECORDED_REASONS = {
-    RejectionReason.UNKNOWN_INSTRUMENT,
     RejectionReason.UNKNOWN_BANK,
     RejectionReason.DUPLICATE_TIMESTAMP,
 }
 
 
-def get_source_code(row: RateInput) -> str:
+def get_source_code(row: RateInput | RowRejectedError) -> str:
     return row.bank_code if isinstance(row, BankRateInput) else MARKET_SOURCE_CODE
 
 
@@ -69,7 +68,10 @@ class BatchValidator:
     ) -> IngestionResult:
         """Call `store_row` for each parsed row and collect the `RowRejectedError`s it raises."""
         rejected_rows = []
-        for index, row in enumerate(rows):
+        # In time order, so that a replay of an unordered batch finds nothing left to accept.
+        for index, row in sorted(
+            enumerate(rows), key=lambda item: getattr(item[1], "updated_at", self._now)
+        ):
             try:
                 if isinstance(row, RowRejectedError):
                     raise row
@@ -78,7 +80,10 @@ class BatchValidator:
                 rejected_rows.append(
                     RejectedRow(index=index, reason=error.reason, detail=error.detail)
                 )
-                if isinstance(row, RateInput) and error.reason not in UNRECORDED_REASONS:
+                if (
+                    row.instrument_code in self._instrument_codes
+                    and error.reason not in UNRECORDED_REASONS
+                ):
                     await self._record_rejection(row, error)
         return IngestionResult(
             accepted_count=len(rows) - len(rejected_rows), rejected_rows=rejected_rows
@@ -94,7 +99,7 @@ class BatchValidator:
         source_code = get_source_code(row)
         if stored_rate and not self._skip_deviation_check and is_outlier(rate, stored_rate):
             streak = self._extend_streak(source_code, rate)
-            if not is_confirmed_gap(streak.mids, stored_rate):
+            if not is_confirmed_gap(rate, stored_rate, streak.mids):
                 raise RowRejectedError(
                     RejectionReason.OUTLIER,
                     f"{rate.buy}/{rate.sell} is more than {MAX_DEVIATION_PCT}% from the last "
@@ -125,7 +130,9 @@ class BatchValidator:
             await self._session.flush()
             await self._session.delete(streak)
 
-    async def _record_rejection(self, row: RateInput, error: RowRejectedError) -> None:
+    async def _record_rejection(
+        self, row: RateInput | RowRejectedError, error: RowRejectedError
+    ) -> None:
         await self._session.merge(
             RateRejectionRecord(
                 source_code=get_source_code(row),

@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 from app.ingestion.validation import StoredRate, UnitRate
-from app.market.prices import calculate_change_pct, calculate_mid
+from app.market.prices import calculate_change_pct
 
 MAX_DEVIATION_PCT = 15
 GAP_CONFIRMATION_ROW_COUNT = 3
@@ -19,11 +19,11 @@ def is_outlier(rate: UnitRate, stored_rate: StoredRate) -> bool:
     )
 
 
-def is_confirmed_gap(outlier_mids: list[Decimal], stored_rate: StoredRate) -> bool:
+def is_confirmed_gap(rate: UnitRate, stored_rate: StoredRate, outlier_mids: list[Decimal]) -> bool:
     """`outlier_mids` holds the newest consecutive outliers, oldest first."""
-    stored_mid = calculate_mid(stored_rate.buy, stored_rate.sell)
+    factors = (rate.buy / stored_rate.buy, rate.sell / stored_rate.sell)
     return (
         len(outlier_mids) >= GAP_CONFIRMATION_ROW_COUNT
         and calculate_change_pct(max(outlier_mids), min(outlier_mids)) <= GAP_AGREEMENT_PCT
-        and stored_mid / MAX_GAP_FACTOR <= outlier_mids[-1] <= stored_mid * MAX_GAP_FACTOR
+        and all(max(factor, 1 / factor) <= MAX_GAP_FACTOR for factor in factors)
     )

@@ -1,5 +1,5 @@
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import (
     AwareDatetime,
@@ -41,20 +41,26 @@ class BankRateInput(RateInput):
 
 
 class RowRejectedError(Exception):
-    def __init__(self, reason: RejectionReason, detail: str) -> None:
+    def __init__(self, reason: RejectionReason, detail: str, instrument_code: str = "") -> None:
         super().__init__(detail)
         self.reason = reason
         self.detail = detail
+        # Set for a malformed market row, which has no parsed input to take the code from.
+        self.instrument_code = instrument_code
 
 
-def capture_parse_error(value: object, parse_row: ValidatorFunctionWrapHandler) -> object:
+def capture_parse_error(value: Any, parse_row: ValidatorFunctionWrapHandler) -> object:
     """Return a row's parse error as its value, so that it does not fail the whole batch."""
     try:
         return parse_row(value)
     except ValidationError as error:
         detail = error.errors()[0]
         field_name = ".".join(map(str, detail["loc"])) or "row"
-        return RowRejectedError(RejectionReason.MALFORMED_ROW, f"{field_name}: {detail['msg']}")
+        is_market_row = isinstance(value, dict) and "bankCode" not in value
+        code = str(value.get("instrumentCode")).strip().upper() if is_market_row else ""
+        return RowRejectedError(
+            RejectionReason.MALFORMED_ROW, f"{field_name}: {detail['msg']}", code
+        )
 
 
 MalformedRow = SkipJsonSchema[InstanceOf[RowRejectedError]]

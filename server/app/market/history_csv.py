@@ -8,7 +8,6 @@ from contextlib import suppress
 from datetime import date
 from decimal import Decimal
 from io import StringIO
-from itertools import zip_longest
 from typing import NamedTuple
 
 from app.core.clock import get_current_time, get_istanbul_date
@@ -92,6 +91,13 @@ def find_header(lines: list[str]) -> tuple[int, str, list[str]]:
     raise HistoryFileError(1, NO_HEADER)
 
 
+def is_aligned(cells: list[str], names: list[str], last_used_index: int) -> bool:
+    """A truncated row has too few cells, and an unquoted decimal comma gives one too many."""
+    if any(names[last_used_index + 1 :]):
+        return last_used_index + 1 < len(cells) <= len(names)
+    return len(cells) > last_used_index and not "".join(cells[last_used_index + 1 :]).strip()
+
+
 def read_rows(content: bytes) -> Iterator[HistoryRow]:
     try:
         lines = StringIO(content.decode("utf-8-sig"), newline="").readlines()
@@ -102,20 +108,14 @@ def read_rows(content: bytes) -> Iterator[HistoryRow]:
         names.index(headers.intersection(names).pop()) for headers in (DATE_HEADERS, PRICE_HEADERS)
     )
 
-    reader = csv.reader(lines[header_line_number:], delimiter=delimiter, skipinitialspace=True)
+    reader = csv.reader(
+        lines[header_line_number:], delimiter=delimiter, skipinitialspace=True, strict=True
+    )
     try:
         for cells in reader:
             if not "".join(cells).strip():
                 continue
-            # An unquoted decimal comma shifts a value into a column that has no name, and an
-            # unclosed quote draws the following lines into one cell.
-            is_damaged = any(
-                "\n" in cell or (cell.strip() and not name)
-                for name, cell in zip_longest(
-                    names[price_index:], cells[price_index:], fillvalue=""
-                )
-            )
-            if is_damaged or len(cells) <= max(date_index, price_index):
+            if not is_aligned(cells, names, max(date_index, price_index)):
                 raise csv.Error
             yield HistoryRow(
                 header_line_number + reader.line_num,

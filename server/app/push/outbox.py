@@ -40,13 +40,12 @@ ENQUEUE_SQL = text("""
     CROSS JOIN unnest(recipient_ids) AS recipient (id)
     LEFT JOIN user_session
         ON user_session.user_id = recipient.id AND user_session.last_used_at >= :min_last_used_at
-    JOIN push_token ON push_token.device_id = coalesce(user_session.device_id, recipient.id)
-    JOIN device ON device.id = push_token.device_id
+    JOIN device ON device.id = coalesce(user_session.device_id, recipient.id)
 """)
 
 
 async def enqueue_notifications(session: AsyncSession, notifications: list[Notification]) -> None:
-    """Write one outbox row per recipient device with a token, in that device's language."""
+    """Write one outbox row per recipient device, in that device's language."""
     now = get_current_time()
     await execute_sql(
         session,

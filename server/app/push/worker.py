@@ -27,6 +27,8 @@ PUSH_POLL_INTERVAL_SECONDS = 0.5
 BATCH_SIZE = 100
 # If the process dies after a claim, the row becomes due again once the claim has run out.
 CLAIM_DURATION = timedelta(seconds=30)
+# A first alarm can trigger while its user is still answering the permission dialog.
+TOKEN_REGISTRATION_TIMEOUT = timedelta(minutes=2)
 SEND_TIMEOUT_SECONDS = 15
 FIRST_RETRY_SECONDS = 10
 MAX_RETRY_SECONDS = 15 * 60
@@ -51,6 +53,9 @@ async def claim_due_pushes(session: AsyncSession) -> list[ClaimedPush]:
     )
     claimed_pushes = []
     for record, token, live_session_id in rows:
+        if token is None and now - record.created_at < TOKEN_REGISTRATION_TIMEOUT:
+            record.next_attempt_at = now + timedelta(seconds=FIRST_RETRY_SECONDS)
+            continue
         record.attempt_count += 1
         record.next_attempt_at = now + CLAIM_DURATION
         is_deliverable = (

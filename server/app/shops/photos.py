@@ -61,11 +61,15 @@ def convert_to_jpeg(content: bytes) -> bytes:
         source = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if source.width * source.height > MAX_UPLOAD_PIXEL_COUNT:
             raise PhotoTooLargeError
+        if source.mode == "I;16":
+            # Pillow would clip 16-bit greyscale to white instead of scaling it.
+            raise UnreadablePhotoError
         source.thumbnail(MAX_STORED_SIZE)
         upright = ImageOps.exif_transpose(source).convert("RGBA")
-    except Image.DecompressionBombError:
+    except (Image.DecompressionBombError, PhotoTooLargeError):
         raise PhotoTooLargeError from None
-    except (OSError, ValueError, SyntaxError, EOFError):
+    except Exception:
+        # Pillow's decoders and its EXIF parser raise many unrelated classes for damaged input.
         raise UnreadablePhotoError from None
 
     # A new image has no metadata, and gives transparent areas a white background.

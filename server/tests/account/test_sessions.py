@@ -57,3 +57,11 @@ async def test_google_links_by_email_only_if_it_hosts_the_mailbox(
     )
 
     assert response.status_code == expected_status
+
+
+async def test_google_creates_no_account_for_a_mailbox_that_it_does_not_host(client):
+    response = await client.post(
+        "/v1/auth/google", json={"idToken": "test-login:user@example.org", "signUp": SIGN_UP}
+    )
+
+    assert response.json()["code"] == "email_sign_in_required"

@@ -6,6 +6,7 @@ from sqlmodel import select
 
 from app.market.models import RatePointRecord
 from tests.support.alarms import put_alarm
+from tests.support.factories import create_rate_row
 
 
 @pytest.fixture(autouse=True)
@@ -68,6 +69,12 @@ async def test_page_shows_the_last_rejected_row(panel, set_price):
     await set_price(1060)
 
     assert "Last rejected row: A move of more than 15%" in await panel.get_page("/market")
+
+
+async def test_page_shows_a_malformed_row(panel, ingest_rates):
+    await ingest_rates(create_rate_row(buy="44,05"))
+
+    assert "Last rejected row: Malformed row" in await panel.get_page("/market")
 
 
 async def test_importing_twice_gives_the_same_points(panel, database):

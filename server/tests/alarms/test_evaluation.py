@@ -78,3 +78,17 @@ async def test_each_device_of_a_user_gets_the_push_in_its_language(
         "en": "The sell price has risen to ₺3,000.00.",
         "tr": "Satış fiyatı ₺3.000,00 seviyesine yükseldi.",
     }
+
+
+async def test_push_waits_for_a_token_registered_just_after_the_trigger(
+    client, set_price, deliver_pushes, clock
+):
+    headers = await register_guest(client)
+    await put_alarm(client, headers)
+    await set_price(3001)
+    await deliver_pushes()
+
+    clock.shift(timedelta(seconds=20))
+    await put_push_token(client, headers)
+
+    assert len(await deliver_pushes()) == 1

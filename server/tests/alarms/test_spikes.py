@@ -2,6 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.clock import NOW
+from tests.support.factories import create_rate_row
+
 FIVE_MINUTES = timedelta(minutes=5)
 
 
@@ -61,5 +64,16 @@ async def test_disabled_subscription_gets_no_push(client, guest_headers, set_pri
     await set_price(100)
 
     await set_price(105, delay=FIVE_MINUTES)
+
+    assert await deliver_pushes() == []
+
+
+async def test_old_move_in_a_catch_up_batch_sends_no_push(ingest_rates, deliver_pushes):
+    start_time = NOW - timedelta(hours=3)
+
+    await ingest_rates(
+        create_rate_row("USD", 100, 100, start_time),
+        create_rate_row("USD", 105, 105, start_time + FIVE_MINUTES),
+    )
 
     assert await deliver_pushes() == []

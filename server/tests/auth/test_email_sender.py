@@ -71,6 +71,18 @@ async def test_attempts_during_an_outage_do_not_use_up_the_address_limit(client,
     assert (await request_code(client)).status_code == 204
 
 
+async def test_undelivered_code_is_not_valid(client, smtp_server):
+    smtp_server.handler.reply = "451 Try again later"
+    await request_code(client)
+    code = smtp_server.handler.messages[0]["Subject"][-6:]
+
+    response = await client.post(
+        "/v1/auth/email-code/verify", json={"email": "user@example.com", "code": code}
+    )
+
+    assert response.json()["code"] == "code_expired"
+
+
 async def test_closed_smtp_port_is_reported_as_unavailable():
     with pytest.raises(EmailUnavailableError):
         await create_sender(find_free_port()).send_email(

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.clock import NOW
 from tests.support.factories import create_rate_row
 
 
@@ -63,3 +64,24 @@ async def test_one_batch_can_hold_consecutive_gaps(ingest_rates, clock):
         rows.append(create_rate_row("GRAM_GOLD", price, price))
 
     assert (await ingest_rates(*rows))["acceptedCount"] == 3
+
+
+async def test_unit_error_in_one_price_is_never_a_gap(ingest_gold_prices, ingest_rates):
+    await ingest_gold_prices(3000)
+    rows = [
+        create_rate_row("GRAM_GOLD", 300, 3000, NOW + timedelta(seconds=second))
+        for second in (2, 3, 4)
+    ]
+
+    assert (await ingest_rates(*rows))["acceptedCount"] == 0
+
+
+async def test_replay_of_an_unordered_batch_accepts_nothing(ingest_gold_prices, ingest_rates):
+    await ingest_gold_prices(3000)
+    rows = [
+        create_rate_row("GRAM_GOLD", price, price, NOW + timedelta(seconds=second))
+        for price, second in ((3600, 9), (3300, 5))
+    ]
+    await ingest_rates(*rows)
+
+    assert (await ingest_rates(*rows))["acceptedCount"] == 0

@@ -23,6 +23,7 @@
   "event": t("Gündem", "Events"),
 } %}
 {% set rejection_reasons = {
+  "malformed_row": t("Bozuk satır", "Malformed row"),
   "unknown_instrument": t("Bilinmeyen kod", "Unknown instrument"),
   "unknown_bank": t("Bilinmeyen banka", "Unknown bank"),
   "invalid_price": t("Geçersiz fiyat", "Invalid price"),
