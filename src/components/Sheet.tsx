@@ -48,8 +48,13 @@ export function Sheet({
   useBackHandler(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    const modal = modalRef.current;
+    modal?.present();
+    return () => {
+      // A forced close. The library's own close on unmount is cancelled by the keyboard hiding.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   function handleDismiss(): void {

@@ -17,13 +17,14 @@ interface OwnerState {
   /** Undefined until loaded, and null for a user without a shop. */
   shop?: OwnerShop | null;
   setupDraft: SetupDraft | null;
+  /** The running read of the shop. A change clears it, because that read may then be outdated. */
+  readRequestId?: string;
 }
 
 const initialState: OwnerState = { setupDraft: null };
 
 // Every owner route answers with the whole shop.
-const isOwnerShopReceived = isAnyOf(
-  api.endpoints.getOwnerShop.matchFulfilled,
+const isShopChanged = isAnyOf(
   api.endpoints.createOwnerShop.matchFulfilled,
   api.endpoints.updateOwnerShop.matchFulfilled,
   api.endpoints.saveQuotes.matchFulfilled,
@@ -45,10 +46,18 @@ export const ownerSlice = createSlice({
   extraReducers(builder) {
     builder.addCase(sessionEnded, (state) => {
       state.shop = undefined;
+      state.readRequestId = undefined;
     });
-    builder.addMatcher(isOwnerShopReceived, (state, { payload }) => {
+    builder.addMatcher(api.endpoints.getOwnerShop.matchPending, (state, { meta }) => {
+      state.readRequestId = meta.requestId;
+    });
+    builder.addMatcher(api.endpoints.getOwnerShop.matchFulfilled, (state, { meta, payload }) => {
+      if (meta.requestId === state.readRequestId) state.shop = payload;
+    });
+    builder.addMatcher(isShopChanged, (state, { payload }) => {
       state.shop = payload;
-      if (payload) state.setupDraft = null;
+      state.setupDraft = null;
+      state.readRequestId = undefined;
     });
   },
 });

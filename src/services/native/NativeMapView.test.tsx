@@ -72,6 +72,15 @@ it('reports the visible bounds', async () => {
   expect(onViewportChange.mock.lastCall[0].bounds).toEqual([28.875, 40.75, 29.125, 41.25]);
 });
 
+it('keeps the viewport when the map reports that it is ready again', async () => {
+  const { onViewportChange } = await renderMap();
+  changeRegion(41, 29);
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(onViewportChange).toHaveBeenCalledTimes(1);
+});
+
 it('leaves a camera inside the tiles alone', async () => {
   await renderMap();
 

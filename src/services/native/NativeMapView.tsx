@@ -24,6 +24,8 @@ import { extractTiles } from './extractTiles';
 import { convertToRegion, convertToViewport, getCameraCorrection } from './mapRegion';
 
 const CAMERA_ANIMATION_MS = 300;
+// Apple Maps can report a tap on a marker again as a tap on the map.
+const MARKER_PRESS_WINDOW_MS = 500;
 const TILE_PIXELS = 512;
 
 function BundledTiles({ colorScheme }: { colorScheme: ColorScheme }): ReactElement | null {
@@ -89,6 +91,8 @@ export function NativeMapView({
   const colorScheme = useContext(ColorSchemeContext);
   const { width, height } = useWindowDimensions();
   const mapRef = useRef<MapView>(null);
+  const hasViewportRef = useRef(false);
+  const markerPressTimeRef = useRef(0);
 
   function moveCamera(camera: MapCamera): void {
     mapRef.current?.animateToRegion(convertToRegion(camera, width), CAMERA_ANIMATION_MS);
@@ -97,6 +101,7 @@ export function NativeMapView({
   useImperativeHandle(ref, () => ({ moveCamera }));
 
   function handleRegionChange(region: Region): void {
+    hasViewportRef.current = true;
     const viewport = convertToViewport(region, width);
     onViewportChange?.(viewport);
     // The library's setMapBoundaries has no effect.
@@ -106,6 +111,9 @@ export function NativeMapView({
 
   // The library does not always report the initial region, so it is derived from the window.
   function handleMapReady(): void {
+    // Android repeats this event whenever the screen is shown again, without moving the camera.
+    if (hasViewportRef.current) return;
+    hasViewportRef.current = true;
     const region = convertToRegion(initialCamera, width);
     const latitudeDelta =
       region.longitudeDelta * (height / width) * Math.cos((region.latitude * Math.PI) / 180);
@@ -113,7 +121,9 @@ export function NativeMapView({
   }
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
-    if (action !== 'marker-press') onPress({ lat: coordinate.latitude, lng: coordinate.longitude });
+    const isMarkerPress =
+      action === 'marker-press' || Date.now() - markerPressTimeRef.current < MARKER_PRESS_WINDOW_MS;
+    if (!isMarkerPress) onPress({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 
   return (
@@ -130,6 +140,7 @@ export function NativeMapView({
       onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
+      onMarkerPress={() => (markerPressTimeRef.current = Date.now())}
     >
       <BundledTiles key={colorScheme} colorScheme={colorScheme} />
       {markers.map((marker) => (

@@ -108,6 +108,37 @@ it('applies a stepped negative margin to every rule', async () => {
   expect(screen.getByLabelText('USD: Buy margin %')).toHaveDisplayValue('-0.05');
 });
 
+it('does not offer to confirm the old price of a row that is being edited', async () => {
+  await openDashboard({ quotes: [createQuote({ updatedAt: createTimestamp(24) })] });
+
+  await fillField('USD Sell', '34.3');
+
+  expect(screen.queryByRole('button', { name: 'Confirm' })).not.toBeOnTheScreen();
+});
+
+it('saves edited hours without reverting a change made elsewhere', async () => {
+  const { http } = await openDashboard();
+  await selectOption('Hours');
+  await fillField('Monday, opens', '8');
+  http.fixtures.ownerShop = createOwnerShop({ phone: '+902120000009' });
+  await advanceTime(5000);
+
+  await pressButton('Save');
+
+  const { hours, phone } = http.findRequests('PUT /v1/owner/shop')[0].body;
+  expect([hours[0].open, phone]).toEqual(['08:00', '+902120000009']);
+});
+
+it('stays on a tab that has an invalid field', async () => {
+  await openDashboard();
+  await selectOption('Hours');
+  await fillField('Monday, opens', '99');
+
+  await selectOption('Contact');
+
+  expect(screen.getByText('Enter as 09:30')).toBeOnTheScreen();
+});
+
 it('asks before discarding typed prices', async () => {
   await openDashboard();
   await fillField('USD Sell', '34.2');

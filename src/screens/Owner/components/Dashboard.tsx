@@ -57,22 +57,19 @@ export function Dashboard({ shop }: { shop: OwnerShop }): ReactElement {
   // Held here, so that typed prices, typed details and running uploads survive a change of tab.
   const priceEditor = usePriceEditor(shop);
   const photoUploads = usePhotoUploads();
-  const form = useForm({ defaultValues: convertToFormValues(shop) });
+  const form = useForm({
+    values: convertToFormValues(shop),
+    resetOptions: { keepDirtyValues: true },
+  });
   const [updateShop, { isLoading }] = useUpdateOwnerShopMutation();
   const isIdentityLocked = shop.status !== 'pending';
-  // A moderator may have corrected these since the form was filled.
-  const lockedValues = isIdentityLocked && {
-    name: shop.name,
-    type: shop.type,
-    lat: shop.lat,
-    lng: shop.lng,
-  };
-  const submitShop = useShopSubmission(
-    form,
-    (shopInput) => updateShop({ ...shopInput, ...lockedValues }),
-    t('owner.saved'),
-  );
+  const submitShop = useShopSubmission(form, updateShop, t('owner.saved'));
   const { isDirty } = form.formState;
+
+  // Only the fields on screen are validated, so a tab with an invalid field cannot be left.
+  async function changeTab(newTab: DashboardTab): Promise<void> {
+    if (await form.trigger()) setTab(newTab);
+  }
 
   function renderFooter(): ReactElement | null {
     if (tab === 'showcase') return null;
@@ -120,7 +117,7 @@ export function Dashboard({ shop }: { shop: OwnerShop }): ReactElement {
           icon="create-outline"
           color={tab === 'details' ? 'accent' : 'text'}
           label={t('owner.stepTitles.details')}
-          onPress={() => setTab('details')}
+          onPress={() => changeTab('details')}
         />
       }
     >
@@ -132,7 +129,7 @@ export function Dashboard({ shop }: { shop: OwnerShop }): ReactElement {
               isNarrow
               label={t(`owner.tabs.${value}`)}
               isSelected={value === tab}
-              onPress={() => setTab(value)}
+              onPress={() => changeTab(value)}
             />
           ))}
         </ChipGroup>

@@ -62,8 +62,12 @@ function StaleWarning({ shop, editor }: PriceTableProps): ReactElement | null {
   const now = useServerNow();
   const getRemainingMs = (quote: ShopQuote): number =>
     Date.parse(quote.updatedAt) + QUOTE_MAX_AGE_MS - now;
+  // A row that is being edited is left out: confirming it would republish its old price.
   const ageingQuotes = shop.quotes.filter(
-    (quote) => quote.source === 'manual' && getRemainingMs(quote) <= STALE_WARNING_MS,
+    (quote) =>
+      quote.source === 'manual' &&
+      !editor.draftsByCode[quote.instrumentCode] &&
+      getRemainingMs(quote) <= STALE_WARNING_MS,
   );
   const count = ageingQuotes.length;
   if (count === 0) return null;

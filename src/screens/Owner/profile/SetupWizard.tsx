@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +46,7 @@ export function SetupWizard({ userId }: { userId: string }): ReactElement {
     return form.subscribe({ formState: { values: true }, callback: storeDraft });
   }, [dispatch, form, stepIndex, userId]);
 
-  useBackHandler(() => setStepIndex(stepIndex - 1), stepIndex > 0);
+  useBackHandler(() => setStepIndex(stepIndex - 1), useIsFocused() && stepIndex > 0);
 
   const footer = (
     <View style={layout.row}>

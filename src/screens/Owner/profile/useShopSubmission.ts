@@ -22,7 +22,7 @@ export function useShopSubmission(
     const request = sendShop(convertToShopInput(values));
     void reportOutcome(request, successMessage);
     const { data, error } = await request;
-    if (data) form.reset(convertToFormValues(data));
+    if (data) form.reset(convertToFormValues(data), { keepDirtyValues: false });
     for (const name of TEXT_FIELD_NAMES) {
       const message = getErrorResponse(error)?.fields?.[name];
       if (message) form.setError(name, { message });
