@@ -44,12 +44,14 @@ export function ShopList({
   const { formatPrice } = useNumberFormat();
   const position = usePosition();
 
-  const listedQuotes = quotes.filter((quote) => clusterShopIds?.includes(quote.shopId) ?? true);
-  const rows = listedQuotes.map((quote, index) => ({
-    quote,
-    rank: index + 1,
-    distanceMeters: calculateDistanceMeters(position ?? mapCenter, quote.shop),
-  }));
+  // Ranks count all shops, so that the first row of a cluster does not claim the best price.
+  const rows = quotes
+    .map((quote, index) => ({
+      quote,
+      rank: index + 1,
+      distanceMeters: calculateDistanceMeters(position ?? mapCenter, quote.shop),
+    }))
+    .filter(({ quote }) => clusterShopIds?.includes(quote.shopId) ?? true);
   if (!clusterShopIds) rows.sort((left, right) => left.distanceMeters - right.distanceMeters);
   const nearestTitle = t(position ? 'map.nearestShops' : 'map.centerShops');
 
@@ -62,7 +64,7 @@ export function ShopList({
         <ShopQuoteRow
           quote={quote}
           rank={rank}
-          bestPrice={(listedQuotes[0] ?? quote).price}
+          bestPrice={(quotes[0] ?? quote).price}
           formatPrice={(price) => formatPrice(price, instrument.kind)}
         />
       )}
