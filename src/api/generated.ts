@@ -65,15 +65,11 @@ const injectedRtkApi = api
         providesTags: ['shops'],
       }),
       getShop: build.query<GetShopApiResponse, GetShopApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/shops/${encodeURIComponent(String(queryArg))}`,
-        }),
+        query: (queryArg) => ({ url: `/v1/shops/${encodeURIComponent(String(queryArg))}` }),
         providesTags: ['shops'],
       }),
       listShopQuotes: build.query<ListShopQuotesApiResponse, ListShopQuotesApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/shops/${encodeURIComponent(String(queryArg))}/quotes`,
-        }),
+        query: (queryArg) => ({ url: `/v1/shops/${encodeURIComponent(String(queryArg))}/quotes` }),
         providesTags: ['shops'],
       }),
       ingestRates: build.mutation<IngestRatesApiResponse, IngestRatesApiArg>({
@@ -99,27 +95,15 @@ const injectedRtkApi = api
         invalidatesTags: ['ingestion'],
       }),
       registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/devices`,
-          method: 'POST',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/devices`, method: 'POST', body: queryArg }),
         invalidatesTags: ['devices'],
       }),
       updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/devices/current`,
-          method: 'PUT',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/devices/current`, method: 'PUT', body: queryArg }),
         invalidatesTags: ['devices'],
       }),
       requestEmailCode: build.mutation<RequestEmailCodeApiResponse, RequestEmailCodeApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/auth/email-code`,
-          method: 'POST',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/auth/email-code`, method: 'POST', body: queryArg }),
         invalidatesTags: ['auth'],
       }),
       signInWithEmail: build.mutation<SignInWithEmailApiResponse, SignInWithEmailApiArg>({
@@ -131,11 +115,7 @@ const injectedRtkApi = api
         invalidatesTags: ['auth'],
       }),
       signInWithGoogle: build.mutation<SignInWithGoogleApiResponse, SignInWithGoogleApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/auth/google`,
-          method: 'POST',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/auth/google`, method: 'POST', body: queryArg }),
         invalidatesTags: ['auth'],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
@@ -151,11 +131,7 @@ const injectedRtkApi = api
         invalidatesTags: ['account'],
       }),
       updatePreferences: build.mutation<UpdatePreferencesApiResponse, UpdatePreferencesApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/me`,
-          method: 'PATCH',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/me`, method: 'PATCH', body: queryArg }),
         invalidatesTags: ['account'],
       }),
       exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
@@ -193,11 +169,7 @@ const injectedRtkApi = api
         invalidatesTags: [],
       }),
       registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/push-token`,
-          method: 'PUT',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/push-token`, method: 'PUT', body: queryArg }),
         invalidatesTags: ['push'],
       }),
       deletePushToken: build.mutation<DeletePushTokenApiResponse, DeletePushTokenApiArg>({
@@ -209,19 +181,11 @@ const injectedRtkApi = api
         providesTags: ['owner'],
       }),
       updateOwnerShop: build.mutation<UpdateOwnerShopApiResponse, UpdateOwnerShopApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/owner/shop`,
-          method: 'PUT',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/owner/shop`, method: 'PUT', body: queryArg }),
         invalidatesTags: ['shops'],
       }),
       createOwnerShop: build.mutation<CreateOwnerShopApiResponse, CreateOwnerShopApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/owner/shop`,
-          method: 'POST',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/owner/shop`, method: 'POST', body: queryArg }),
         invalidatesTags: [],
       }),
       getCitySide: build.query<GetCitySideApiResponse, GetCitySideApiArg>({
@@ -235,11 +199,7 @@ const injectedRtkApi = api
         providesTags: ['owner'],
       }),
       saveQuotes: build.mutation<SaveQuotesApiResponse, SaveQuotesApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/owner/shop/quotes`,
-          method: 'PUT',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/owner/shop/quotes`, method: 'PUT', body: queryArg }),
         invalidatesTags: ['shops'],
       }),
       withdrawQuote: build.mutation<WithdrawQuoteApiResponse, WithdrawQuoteApiArg>({
@@ -250,11 +210,7 @@ const injectedRtkApi = api
         invalidatesTags: ['shops'],
       }),
       saveAutopilot: build.mutation<SaveAutopilotApiResponse, SaveAutopilotApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/owner/shop/autopilot`,
-          method: 'PUT',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/owner/shop/autopilot`, method: 'PUT', body: queryArg }),
         invalidatesTags: ['shops'],
       }),
       previewAutopilot: build.query<PreviewAutopilotApiResponse, PreviewAutopilotApiArg>({
@@ -266,19 +222,11 @@ const injectedRtkApi = api
         providesTags: [],
       }),
       reorderPhotos: build.mutation<ReorderPhotosApiResponse, ReorderPhotosApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/owner/shop/photos`,
-          method: 'PUT',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/owner/shop/photos`, method: 'PUT', body: queryArg }),
         invalidatesTags: ['shops'],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/owner/shop/photos`,
-          method: 'POST',
-          body: queryArg,
-        }),
+        query: (queryArg) => ({ url: `/v1/owner/shop/photos`, method: 'POST', body: queryArg }),
         invalidatesTags: ['shops'],
       }),
       removePhoto: build.mutation<RemovePhotoApiResponse, RemovePhotoApiArg>({
