@@ -4,90 +4,18 @@ import { View } from 'react-native';
 
 import type { Instrument } from '../../api/generated';
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { OptionRow } from '../../components/OptionSheet';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
-import { useLanguage } from '../../i18n/useLanguage';
 import { layout, MIN_TOUCH_SIZE, RADIUS, useIsCompact } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { useInstruments } from './catalogueSlice';
 import { InstrumentIcon } from './InstrumentIcon';
-import { InstrumentIdentity } from './InstrumentIdentity';
-import { getInstrumentLabels, useInstrumentLabels } from './instrumentLabels';
-import { searchInstruments } from './searchInstruments';
+import { useInstrumentLabels } from './instrumentLabels';
+import { InstrumentSheet } from './InstrumentSheet';
 
 interface InstrumentPickerProps {
   instrument: Instrument;
   onSelect: (instrument: Instrument) => void;
   excludedCodes?: string[];
-}
-
-interface InstrumentSheetProps extends Omit<InstrumentPickerProps, 'instrument'> {
-  selectedCode?: string;
-  onClose: () => void;
-}
-
-export function NoMatchState({
-  query,
-  onClear,
-}: {
-  query: string;
-  onClear: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="search"
-      title={t('market.noMatchTitle')}
-      message={t('market.noMatchMessage', { query })}
-      action={{ label: t('market.showAll'), onPress: onClear }}
-    />
-  );
-}
-
-export function InstrumentSheet({
-  selectedCode,
-  excludedCodes = [],
-  onSelect,
-  onClose,
-}: InstrumentSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const [query, setQuery] = useState('');
-  const matches = searchInstruments(useInstruments(), query).filter(
-    ({ code }) => code === selectedCode || !excludedCodes.includes(code),
-  );
-
-  function handleSelect(instrument: Instrument): void {
-    onSelect(instrument);
-    onClose();
-  }
-
-  return (
-    <Sheet title={t('market.chooseInstrument')} onClose={onClose} isFullHeight>
-      <SearchField
-        placeholder={t('market.searchPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-      />
-      {matches.length === 0 && <NoMatchState query={query} onClear={() => setQuery('')} />}
-      <View role="radiogroup">
-        {matches.map((instrument) => (
-          <OptionRow
-            key={instrument.code}
-            label={getInstrumentLabels(instrument, language, t).name}
-            isSelected={instrument.code === selectedCode}
-            onPress={() => handleSelect(instrument)}
-          >
-            <InstrumentIdentity instrument={instrument} />
-          </OptionRow>
-        ))}
-      </View>
-    </Sheet>
-  );
 }
 
 /** A pill that shows `instrument` and opens a searchable sheet of the catalogue. */

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
-import { Chip, ChipGroup } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { useLanguage } from '../../i18n/useLanguage';
 import { layout, useIsCompact } from '../../theme/layout';
@@ -70,28 +69,5 @@ export function AmountField({
       </View>
       <FieldError message={errorMessage} />
     </View>
-  );
-}
-
-interface AmountPresetsProps {
-  presets: number[];
-  amount: number | null;
-  onSelect: (amount: number) => void;
-}
-
-export function AmountPresets({ presets, amount, onSelect }: AmountPresetsProps): ReactElement {
-  const { formatAmount } = useNumberFormat();
-  return (
-    <ChipGroup>
-      {presets.map((preset) => (
-        <Chip
-          key={preset}
-          isNarrow
-          label={formatAmount(preset)}
-          isSelected={preset === amount}
-          onPress={() => onSelect(preset)}
-        />
-      ))}
-    </ChipGroup>
   );
 }

@@ -12,7 +12,7 @@ import { Wordmark } from '../../components/Wordmark';
 import { ConnectionBanner } from '../../modules/connection/ConnectionBanner';
 import { useRefetch } from '../../modules/connection/refetchQueries';
 import { useInstruments } from '../../modules/instruments/catalogueSlice';
-import { NoMatchState } from '../../modules/instruments/InstrumentPicker';
+import { NoMatchState } from '../../modules/instruments/NoMatchState';
 import { searchInstruments } from '../../modules/instruments/searchInstruments';
 import { TradeDirectionToggle } from '../../modules/preferences/TradeDirectionToggle';
 import { MarketDataFallback } from '../../modules/rates/MarketDataFallback';

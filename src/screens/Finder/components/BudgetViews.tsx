@@ -10,7 +10,8 @@ import { AMOUNT_RULES, createDefaultItem, LIRA_PRESETS } from '../../../modules/
 import { budgetChanged, finderItemChanged } from '../../../modules/finder/finderSlice';
 import { formatQuantity } from '../../../modules/instruments/instrumentLabels';
 import { InstrumentPicker } from '../../../modules/instruments/InstrumentPicker';
-import { AmountField, AmountPresets } from '../../../modules/money/AmountField';
+import { AmountField } from '../../../modules/money/AmountField';
+import { AmountPresets } from '../../../modules/money/AmountPresets';
 import { useNumberFormat } from '../../../modules/money/numberFormat';
 import { useAppDispatch } from '../../../store/hooks';
 

@@ -8,7 +8,7 @@ import { AMOUNT_RULES, isValidAmount } from '../../../modules/finder/amountRules
 import { spendBudget } from '../../../modules/finder/budget';
 import { budgetModeChanged, finderItemChanged } from '../../../modules/finder/finderSlice';
 import { rankItemOffers } from '../../../modules/finder/offers';
-import { AmountPresets } from '../../../modules/money/AmountField';
+import { AmountPresets } from '../../../modules/money/AmountPresets';
 import { findBestQuote, getBestQuote } from '../../../modules/quotes/rankQuotes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { RADIUS } from '../../../theme/layout';

@@ -6,7 +6,7 @@ import { TextButton } from '../../../components/TextButton';
 import { createDefaultItem } from '../../../modules/finder/amountRules';
 import { MAX_BASKET_ITEM_COUNT } from '../../../modules/finder/basket';
 import { finderItemsReplaced } from '../../../modules/finder/finderSlice';
-import { InstrumentSheet } from '../../../modules/instruments/InstrumentPicker';
+import { InstrumentSheet } from '../../../modules/instruments/InstrumentSheet';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { layout } from '../../../theme/layout';
 

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type OwnerShop, type ShopQuote, useSaveAutopilotMutation } from '../../../api/generated';
+import type { OwnerShop, ShopQuote } from '../../../api/generated';
 import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { RowGroup } from '../../../components/Card';
 import { joinDetails } from '../../../components/joinDetails';
-import { MenuRow } from '../../../components/MenuRow';
-import { ToggleRow } from '../../../components/ToggleRow';
-import { useRequestFeedback } from '../../../modules/connection/useRequestFeedback';
 import { QUOTE_MAX_AGE_MS } from '../../../modules/quotes/rankQuotes';
 import { useServerNow } from '../../../modules/time/clockSlice';
+import { AutopilotCard } from '../autopilot/AutopilotCard';
 import { OwnerInstrumentSections } from './OwnerInstrumentSections';
 import { PriceTableRow } from './PriceTableRow';
 import type { PriceEditor } from './usePriceEditor';
@@ -21,40 +17,6 @@ const STALE_WARNING_MS = 10 * 60_000;
 interface PriceTableProps {
   shop: OwnerShop;
   editor: PriceEditor;
-}
-
-function AutopilotCard({ shop }: { shop: OwnerShop }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const reportOutcome = useRequestFeedback();
-  const [saveAutopilot, { isLoading, originalArgs }] = useSaveAutopilotMutation();
-  const count = shop.quotes.filter((quote) => quote.source === 'autopilot').length;
-
-  function handleChange(autopilot: boolean): void {
-    // There is nothing to switch on until margins are set.
-    if (autopilot && !shop.rules.some((rule) => rule.enabled))
-      navigation.navigate('AutopilotSettings');
-    else void reportOutcome(saveAutopilot({ autopilot, rules: [] }));
-  }
-
-  return (
-    <RowGroup>
-      <ToggleRow
-        icon="flash"
-        label={t('autopilot.title')}
-        description={
-          shop.autopilot ? t('autopilot.following', { count }) : t('autopilot.description')
-        }
-        isChecked={(isLoading && originalArgs ? originalArgs : shop).autopilot}
-        onChange={handleChange}
-      />
-      <MenuRow
-        icon="options-outline"
-        label={t('autopilot.margins')}
-        onPress={() => navigation.navigate('AutopilotSettings')}
-      />
-    </RowGroup>
-  );
 }
 
 function StaleWarning({ shop, editor }: PriceTableProps): ReactElement | null {

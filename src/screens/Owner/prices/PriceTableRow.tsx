@@ -2,85 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Instrument, InstrumentKind, OwnerShop } from '../../../api/generated';
-import { Caption } from '../../../components/AppText';
+import type { Instrument, OwnerShop } from '../../../api/generated';
 import { FieldError } from '../../../components/FieldError';
 import { RowLead } from '../../../components/RowLead';
 import { Touchable } from '../../../components/Touchable';
 import { InstrumentIdentity } from '../../../modules/instruments/InstrumentIdentity';
-import { useInstrumentLabels } from '../../../modules/instruments/instrumentLabels';
-import { useNumberFormat } from '../../../modules/money/numberFormat';
 import { PRICE_SIDES, type PricePair } from '../../../modules/money/tradeDirection';
-import { usePriceInput } from '../../../modules/money/usePriceInput';
-import { useRate } from '../../../modules/rates/ratesSlice';
 import { layout, MIN_TOUCH_SIZE } from '../../../theme/layout';
-import { CellInput } from '../components/CellInput';
+import { PriceCell } from './PriceCell';
 import { ResumeAutopilotButton, StopQuotingSheet } from './QuoteActions';
 import { QuoteStatus } from './QuoteStatus';
 import type { PriceEditor } from './usePriceEditor';
-
-const CELL_WIDTHS: Record<InstrumentKind, number> = { currency: 72, gold: 82 };
-
-interface PriceCellProps {
-  instrument: Instrument;
-  side: keyof PricePair;
-  value: number | null;
-  isEdited: boolean;
-  isInvalid: boolean;
-  onChange: (price: number | null) => void;
-}
-
-function PriceCell({
-  instrument,
-  side,
-  value,
-  isEdited,
-  isInvalid,
-  onChange,
-}: PriceCellProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatPrice } = useNumberFormat();
-  const { title } = useInstrumentLabels(instrument);
-  const { kind } = instrument;
-  const marketPrice = useRate(instrument.code)?.[side];
-  // The value at the moment of focus, so that a live update cannot change the field being edited.
-  const [focused, setFocused] = useState<{ value: number | null } | null>(null);
-  const inputProps = usePriceInput({
-    value: focused && !isEdited ? focused.value : value,
-    kind,
-    referencePrice: marketPrice,
-    onChange(price) {
-      setFocused(null);
-      onChange(price);
-    },
-  });
-
-  return (
-    <View style={styles.cell}>
-      <CellInput
-        {...inputProps}
-        aria-label={`${title} ${t(`market.side.${side}`)}`}
-        placeholder="–"
-        width={CELL_WIDTHS[kind]}
-        isEdited={isEdited}
-        isInvalid={isInvalid}
-        onFocus={() => setFocused({ value })}
-        onBlur={(event) => {
-          setFocused(null);
-          inputProps.onBlur?.(event);
-        }}
-      />
-      {marketPrice && (
-        <Caption
-          aria-label={`${t(`instrumentDetail.marketPrice.${side}`)} ${formatPrice(marketPrice, kind)}`}
-          maxFontSizeMultiplier={1.4}
-        >
-          {formatPrice(marketPrice, kind)}
-        </Caption>
-      )}
-    </View>
-  );
-}
 
 interface PriceTableRowProps {
   shop: OwnerShop;
@@ -147,6 +79,5 @@ export function PriceTableRow({ shop, instrument, editor }: PriceTableRowProps):
 
 const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
-  cell: { alignItems: 'center', gap: 1 },
   notes: { width: '100%', alignItems: 'flex-start' },
 });
